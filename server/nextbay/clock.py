@@ -1,0 +1,10 @@
+"""The one source of the current time. Entry points inject it; SQL `now()` is never used."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)

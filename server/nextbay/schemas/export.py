@@ -1,0 +1,32 @@
+from datetime import datetime
+
+from nextbay.schemas.base import Schema
+from nextbay.schemas.buildings import MembershipOutput
+from nextbay.schemas.devices import DeviceRegistrationOutput
+from nextbay.schemas.notifications import NotificationRecord
+from nextbay.schemas.recurrence_rules import RecurrenceRuleOutput
+from nextbay.schemas.reservations import ReservationOutput
+from nextbay.schemas.space_requests import SpaceRequestOutput
+from nextbay.schemas.spaces import SpaceOutput
+from nextbay.schemas.users import UserOutput
+from nextbay.schemas.windows import WindowOutput
+
+
+class ExportedReservation(ReservationOutput):
+    space_label: str
+
+
+class AccountExport(Schema):
+    """The caller's own data. It names no neighbour and holds no credential or invitation code."""
+
+    exported_at: datetime
+    user: UserOutput
+    building_name: str | None
+    membership: MembershipOutput | None
+    spaces: list[SpaceOutput]
+    recurrence_rules: list[RecurrenceRuleOutput]
+    windows: list[WindowOutput]
+    reservations: list[ExportedReservation]
+    space_requests: list[SpaceRequestOutput]
+    notifications: list[NotificationRecord]
+    devices: list[DeviceRegistrationOutput]

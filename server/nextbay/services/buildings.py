@@ -1,0 +1,61 @@
+"""Reading and editing a building."""
+
+import secrets
+import string
+from dataclasses import replace
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nextbay import limits
+from nextbay.enums import MembershipRole
+from nextbay.models import Building, Membership
+from nextbay.models.base import inline_enum
+from nextbay.natural_order import build_natural_sort_key
+from nextbay.schemas.buildings import BuildingOutput, BuildingUpdate, MembershipOutput
+from nextbay.services.context import MemberContext
+from nextbay.services.recurrence_rules import apply_time_zone_change
+
+INVITE_CODE_ALPHABET = string.ascii_uppercase + "23456789"
+
+
+def generate_invite_code() -> str:
+    return "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(limits.INVITE_CODE_LENGTH))
+
+
+async def load_building(session: AsyncSession, building_id: UUID) -> BuildingOutput:
+    result = await session.execute(
+        select(Building.__table__, Membership.user_id.label("admin_id"))
+        .join(Membership)
+        .where(Building.id == building_id, Membership.role == inline_enum(MembershipRole.ADMIN))
+    )
+    return BuildingOutput.model_validate(result.one())
+
+
+async def update_building(context: MemberContext, body: BuildingUpdate) -> BuildingOutput:
+    context.require_admin()
+    building = await context.session.get_one(Building, context.building_id)
+    for name, value in body.model_dump(exclude_none=True).items():
+        setattr(building, name, value)
+    if building.time_zone != context.time_zone.key:
+        await apply_time_zone_change(replace(context, time_zone=ZoneInfo(building.time_zone)))
+    return await load_building(context.session, context.building_id)
+
+
+async def regenerate_invite_code(context: MemberContext) -> BuildingOutput:
+    context.require_admin()
+    building = await context.session.get_one(Building, context.building_id)
+    building.invite_code = generate_invite_code()
+    return await load_building(context.session, context.building_id)
+
+
+async def list_members(context: MemberContext) -> list[MembershipOutput]:
+    rows = await context.session.execute(
+        select(Membership.__table__).where(Membership.building_id == context.building_id)
+    )
+    return sorted(
+        (MembershipOutput.model_validate(row) for row in rows),
+        key=lambda member: (build_natural_sort_key(member.apartment), member.display_name),
+    )

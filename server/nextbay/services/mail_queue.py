@@ -1,0 +1,95 @@
+"""The outgoing mail queue: requests add rows, and the worker sends them with retry."""
+
+import asyncio
+import logging
+from datetime import datetime, timedelta
+from email.message import EmailMessage
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nextbay.clock import Clock
+from nextbay.database import Database
+from nextbay.mail_templates import MailContent
+from nextbay.mailer import Mailer
+from nextbay.models import OutgoingMail, User
+
+logger = logging.getLogger(__name__)
+
+LEASE_DURATION = timedelta(minutes=5)
+RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (10, 30, 60, 120, 300)]
+
+
+def enqueue_mail(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    content: MailContent,
+    now: datetime,
+    expires_at: datetime,
+) -> None:
+    session.add(
+        OutgoingMail(
+            user_id=user_id,
+            subject=content.subject,
+            body=content.body,
+            next_attempt_at=now,
+            expires_at=expires_at,
+        )
+    )
+
+
+async def send_due_mail(database: Database, mailer: Mailer, clock: Clock) -> None:
+    while leased := await lease_next_mail(database, clock()):
+        mail, recipient = leased
+        try:
+            await asyncio.to_thread(mailer.send_message, build_message(mail, recipient, clock()))
+        except OSError as error:
+            # SMTP errors quote the recipient's address, so only the error type is logged.
+            logger.warning("sending mail_id=%s failed: %s", mail.id, type(error).__name__)
+            await schedule_retry(database, mail, clock())
+        else:
+            async with database.begin_privileged_session() as session:
+                await session.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
+
+
+async def lease_next_mail(database: Database, now: datetime) -> tuple[OutgoingMail, str] | None:
+    """Return one due message with its address, and hide it from other workers for the lease.
+
+    A row lock held during the SMTP exchange would make account deletion wait for SMTP.
+    """
+    async with database.begin_privileged_session() as session:
+        result = await session.execute(
+            select(OutgoingMail, User.email)
+            .join(User)
+            .where(OutgoingMail.next_attempt_at <= now, OutgoingMail.expires_at > now)
+            .order_by(OutgoingMail.next_attempt_at)
+            .limit(1)
+            .with_for_update(of=OutgoingMail, skip_locked=True)
+        )
+        row = result.one_or_none()
+        if row is None:
+            return None
+        mail, recipient = row
+        mail.next_attempt_at = now + LEASE_DURATION
+        return mail, recipient
+
+
+async def schedule_retry(database: Database, mail: OutgoingMail, now: datetime) -> None:
+    delay = RETRY_DELAYS[min(mail.attempt_count, len(RETRY_DELAYS) - 1)]
+    async with database.begin_privileged_session() as session:
+        await session.execute(
+            update(OutgoingMail)
+            .where(OutgoingMail.id == mail.id)
+            .values(attempt_count=mail.attempt_count + 1, next_attempt_at=now + delay)
+        )
+
+
+def build_message(mail: OutgoingMail, recipient: str, now: datetime) -> EmailMessage:
+    message = EmailMessage()
+    message["To"] = recipient
+    message["Subject"] = mail.subject
+    message["Date"] = now
+    message.set_content(mail.body)
+    return message

@@ -1,0 +1,79 @@
+"""A recipient's notifications: list, mark as read and dismiss."""
+
+from sqlalchemy import bindparam, case, select, true, update
+
+from nextbay.enums import NotificationKind
+from nextbay.models import (
+    IS_LIVE_WINDOW,
+    IS_OPEN_REQUEST,
+    Membership,
+    Notification,
+    ShareWindow,
+    SpaceRequest,
+)
+from nextbay.schemas.notifications import NotificationOutput
+from nextbay.services.callers import Caller
+from nextbay.services.context import create_forbidden_error
+from nextbay.services.reservation_queries import build_neighbour
+
+MAX_LISTED_NOTIFICATIONS = 100
+
+IS_WINDOW_CURRENT = (
+    select(IS_LIVE_WINDOW & (ShareWindow.end_at > bindparam("now")))
+    .where(ShareWindow.id == Notification.subject_id)
+    .scalar_subquery()
+)
+IS_REQUEST_CURRENT = (
+    select(IS_OPEN_REQUEST & (SpaceRequest.end_at > bindparam("now")))
+    .where(SpaceRequest.id == Notification.subject_id)
+    .scalar_subquery()
+)
+# An announcement is obsolete once its window or request is over. Other kinds stay as history.
+IS_NOTIFICATION_CURRENT = case(
+    (Notification.kind == NotificationKind.WINDOW_OPENED, IS_WINDOW_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_WINDOW_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUESTED, IS_REQUEST_CURRENT),
+    else_=true(),
+).is_(true())
+
+SELECT_NOTIFICATIONS = (
+    select(Notification.__table__, Membership.display_name, Membership.apartment)
+    .outerjoin(Membership, Membership.user_id == Notification.actor_id)
+    .where(Notification.user_id == bindparam("user_id"), IS_NOTIFICATION_CURRENT)
+    # Undismissed rows sort first, so that the limit never cuts one off.
+    .order_by(Notification.needs_dismissal.desc(), Notification.id.desc())
+    .limit(MAX_LISTED_NOTIFICATIONS)
+)
+
+
+async def list_notifications(caller: Caller) -> list[NotificationOutput]:
+    result = await caller.session.execute(
+        SELECT_NOTIFICATIONS, {"user_id": caller.user_id, "now": caller.now}
+    )
+    notifications = [
+        NotificationOutput(**row, actor=build_neighbour(row)) for row in result.mappings()
+    ]
+    return sorted(notifications, key=lambda notification: notification.id, reverse=True)
+
+
+async def mark_notifications_read(caller: Caller, up_to_id: int) -> None:
+    await caller.session.execute(
+        update(Notification)
+        .where(
+            Notification.user_id == caller.user_id,
+            Notification.id <= up_to_id,
+            ~Notification.is_read,
+        )
+        .values(is_read=True)
+    )
+
+
+async def dismiss_notification(caller: Caller, notification_id: int) -> None:
+    updated_id = await caller.session.scalar(
+        update(Notification)
+        .where(Notification.user_id == caller.user_id, Notification.id == notification_id)
+        .values(is_read=True, needs_dismissal=False)
+        .returning(Notification.id)
+    )
+    if updated_id is None:
+        raise create_forbidden_error("notification_id", notification_id)
