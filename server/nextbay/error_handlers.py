@@ -20,9 +20,9 @@ ERROR_CODES_BY_HTTP_STATUS = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.BODY_TOO_LARGE,
 }
-# SQLSTATE classes: connection exception, transaction rollback, insufficient resources and
-# operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# Connection exception, transaction rollback, insufficient resources, operator intervention,
+# lock timeout and idle transaction timeout.
+TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "57", "55P03", "25P03")
 
 
 def install_error_handlers(app: FastAPI) -> None:
@@ -32,6 +32,7 @@ def install_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DBAPIError)(handle_database_error)
     app.exception_handler(PoolTimeoutError)(handle_unavailable_database)
     app.exception_handler(ConnectionError)(handle_unavailable_database)
+    app.exception_handler(TimeoutError)(handle_unavailable_database)
     app.exception_handler(Exception)(handle_unexpected_error)
 
 
@@ -83,13 +84,13 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
 
 async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
     sqlstate = getattr(error.orig, "sqlstate", None) or ""
-    if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
+    if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES):
         return await handle_unavailable_database(request, error)
     raise error
 
 
 async def handle_unavailable_database(_request: Request, error: Exception) -> JSONResponse:
-    logger.warning("database is unavailable: %s", error)
+    logger.warning("database is unavailable: %r", error)
     return build_response(
         ErrorResponse(code=ErrorCode.SERVICE_UNAVAILABLE, message="database is unavailable")
     )

@@ -6,10 +6,7 @@ from collections import defaultdict
 from contextlib import suppress
 from uuid import UUID
 
-import asyncpg
-
 from nextbay.database import open_connection
-from nextbay.errors import ApiError
 from nextbay.services.events import BUILDING_CHANNEL, USER_CHANNEL
 
 logger = logging.getLogger(__name__)
@@ -57,12 +54,14 @@ class EventHub:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except (ApiError, OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
-                logger.warning("LISTEN connection failed: %s", error)
+            except Exception as error:
+                logger.warning("LISTEN connection failed: %r", error)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:
-        connection = await open_connection(self._database_url, application_name="nextbay_listener")
+        connection = await open_connection(
+            self._database_url, server_settings={"application_name": "nextbay_listener"}
+        )
         disconnected = asyncio.Event()
         connection.add_termination_listener(lambda _connection: disconnected.set())
         try:

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from email.message import EmailMessage
 from uuid import UUID
 
+from email_validator import validate_email
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -41,17 +42,36 @@ def enqueue_mail(
 
 
 async def send_due_mail(database: Database, mailer: Mailer, clock: Clock) -> None:
-    while leased := await lease_next_mail(database, clock()):
-        mail, recipient = leased
+    """Send every due message. A cancellation takes effect after the current one.
+
+    Interrupting a message would delay it until its lease ends, or send it twice.
+    """
+    while True:
+        delivery = asyncio.create_task(send_next_mail(database, mailer, clock))
         try:
-            await asyncio.to_thread(mailer.send_message, build_message(mail, recipient, clock()))
-        except OSError as error:
-            # SMTP errors quote the recipient's address, so only the error type is logged.
-            logger.warning("sending mail_id=%s failed: %s", mail.id, type(error).__name__)
-            await schedule_retry(database, mail, clock())
-        else:
-            async with database.begin_privileged_session() as session:
-                await session.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
+            if not await asyncio.shield(delivery):
+                return
+        except asyncio.CancelledError:
+            await delivery
+            raise
+
+
+async def send_next_mail(database: Database, mailer: Mailer, clock: Clock) -> bool:
+    """Attempt one message. Returns False if none is due."""
+    leased = await lease_next_mail(database, clock())
+    if leased is None:
+        return False
+    mail, recipient = leased
+    try:
+        await asyncio.to_thread(mailer.send_message, build_message(mail, recipient, clock()))
+    except (OSError, ValueError) as error:
+        # These errors can quote the recipient's address, so only the error type is logged.
+        logger.warning("sending mail_id=%s failed: %s", mail.id, type(error).__name__)
+        await schedule_retry(database, mail, clock())
+    else:
+        async with database.begin_privileged_session() as session:
+            await session.execute(delete(OutgoingMail).where(OutgoingMail.id == mail.id))
+    return True
 
 
 async def lease_next_mail(database: Database, now: datetime) -> tuple[OutgoingMail, str] | None:
@@ -87,9 +107,14 @@ async def schedule_retry(database: Database, mail: OutgoingMail, now: datetime) 
 
 
 def build_message(mail: OutgoingMail, recipient: str, now: datetime) -> EmailMessage:
+    validated = validate_email(recipient, check_deliverability=False, test_environment=True)
+    # The ASCII form of an internationalized domain needs no SMTPUTF8 support from the server.
+    address = validated.ascii_email or recipient
     message = EmailMessage()
-    message["To"] = recipient
+    message["To"] = address
+    if message["To"] != address:
+        raise ValueError("recipient contains an encoded word that decodes to another address")
     message["Subject"] = mail.subject
     message["Date"] = now
-    message.set_content(mail.body)
+    message.set_content(mail.body, cte="quoted-printable")
     return message
