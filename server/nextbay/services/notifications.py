@@ -28,10 +28,11 @@ IS_REQUEST_CURRENT = (
     .where(SpaceRequest.id == Notification.subject_id)
     .scalar_subquery()
 )
+IS_MATCH_CURRENT = IS_WINDOW_CURRENT & (Notification.end_at > bindparam("now"))
 # An announcement is obsolete once its window or request is over. Other kinds stay as history.
 IS_NOTIFICATION_CURRENT = case(
     (Notification.kind == NotificationKind.WINDOW_OPENED, IS_WINDOW_CURRENT),
-    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_WINDOW_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_MATCH_CURRENT),
     (Notification.kind == NotificationKind.SPACE_REQUESTED, IS_REQUEST_CURRENT),
     else_=true(),
 ).is_(true())

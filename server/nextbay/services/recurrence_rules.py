@@ -29,13 +29,16 @@ async def set_recurrence_rule(
     if rule is None:
         rule = RecurrenceRule(space_id=space_id, building_id=context.building_id, skipped_dates=[])
         context.session.add(rule)
+    has_new_hours = (rule.start_time, rule.end_time) != (body.start_time, body.end_time)
     rule.weekdays = sorted(body.weekdays)
     rule.start_time = body.start_time
     rule.end_time = body.end_time
     rule.is_paused = body.is_paused
     duration = occurrences.build_pattern(context, rule).wall_clock_duration
     validate_window_duration(duration, field="endTime")
-    await apply_rule_change(context, rule, body.confirmed_reservation_ids)
+    await apply_rule_change(
+        context, rule, body.confirmed_reservation_ids, has_new_hours=has_new_hours
+    )
     return rule
 
 
@@ -77,18 +80,24 @@ async def apply_time_zone_change(context: BuildingContext) -> None:
     for rule in rules.all():
         window = await find_scheduled_occurrence(context, rule.space_id)
         if window and not await list_active_reservations(context, window):
-            await apply_rule_change(context, rule, confirmed_ids=[])
+            await apply_rule_change(context, rule, confirmed_ids=[], has_new_hours=True)
 
 
 async def apply_rule_change(
-    context: BuildingContext, rule: RecurrenceRule, confirmed_ids: Collection[UUID]
+    context: BuildingContext,
+    rule: RecurrenceRule,
+    confirmed_ids: Collection[UUID],
+    *,
+    has_new_hours: bool,
 ) -> None:
+    """Update the next window. Unless `has_new_hours`, it keeps an end that its owner changed."""
     if window := await find_scheduled_occurrence(context, rule.space_id):
-        if interval := await find_replacement_interval(context, rule, window):
+        interval = await find_replacement_interval(context, rule, window)
+        if interval is None:
+            await close_window(context, window, confirmed_ids)
+        elif has_new_hours:
             await resize_window(context, window, interval, confirmed_ids)
             await open_started_windows(context)
-        else:
-            await close_window(context, window, confirmed_ids)
     await occurrences.create_next_occurrence(context, rule)
 
 

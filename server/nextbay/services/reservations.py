@@ -20,9 +20,8 @@ from nextbay.services.window_queries import list_active_reservations, require_li
 
 
 async def create_reservation(context: MemberContext, body: ReservationCreate) -> Reservation:
-    existing = await context.session.get(Reservation, body.id)
-    if existing and existing.user_id == context.user_id:
-        return existing
+    if await context.session.get(Reservation, body.id):
+        return await get_held_reservation(context, body.id)
     window = await get_reservable_window(context, body.window_id)
     interval = resolve_reservation_interval(body.start_at, body.end_at, context.now)
     await require_reservation_quota(context)

@@ -29,7 +29,10 @@ from nextbay.services.joining import JOIN_ATTEMPT_PERIOD, JOIN_LOCK_DURATION
 from nextbay.services.notifications import IS_NOTIFICATION_CURRENT
 
 IS_RESERVATION_EXPIRED = Reservation.end_at <= bindparam("cutoff")
-IS_WINDOW_EXPIRED = ShareWindow.end_at <= bindparam("cutoff")
+# Deleting a window deletes its reservations, and a voided one can end after a shortened window.
+IS_WINDOW_EXPIRED = (ShareWindow.end_at <= bindparam("cutoff")) & ~exists().where(
+    Reservation.window_id == ShareWindow.id
+)
 IS_REQUEST_EXPIRED = SpaceRequest.end_at <= bindparam("cutoff")
 IS_NOTIFICATION_EXPIRED = (
     Notification.created_at <= bindparam("cutoff")

@@ -47,9 +47,8 @@ async def list_space_requests(context: MemberContext) -> list[OpenSpaceRequest]:
 
 
 async def create_space_request(context: MemberContext, body: SpaceRequestCreate) -> SpaceRequest:
-    existing = await context.session.get(SpaceRequest, body.id)
-    if existing and existing.user_id == context.user_id:
-        return existing
+    if await context.session.get(SpaceRequest, body.id):
+        return await get_own_request(context, body.id)
     interval = resolve_reservation_interval(body.start_at, body.end_at, context.now)
     if len(await list_own_open_requests(context)) >= limits.MAX_OPEN_SPACE_REQUESTS:
         raise ApiError(
@@ -71,11 +70,16 @@ async def create_space_request(context: MemberContext, body: SpaceRequestCreate)
 
 
 async def withdraw_space_request(context: MemberContext, request_id: UUID) -> None:
+    request = await get_own_request(context, request_id)
+    if request.status == SpaceRequestStatus.OPEN:
+        request.status = SpaceRequestStatus.WITHDRAWN
+
+
+async def get_own_request(context: MemberContext, request_id: UUID) -> SpaceRequest:
     request = await context.session.get(SpaceRequest, request_id)
     if request is None or request.user_id != context.user_id:
         raise create_forbidden_error("request_id", request_id)
-    if request.status == SpaceRequestStatus.OPEN:
-        request.status = SpaceRequestStatus.WITHDRAWN
+    return request
 
 
 async def close_met_requests(context: MemberContext, reservation: Reservation) -> None:

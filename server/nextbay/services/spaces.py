@@ -26,9 +26,8 @@ async def get_owned_space(context: MemberContext, space_id: UUID) -> Space:
 
 
 async def create_space(context: MemberContext, body: SpaceCreate) -> Space:
-    existing = await context.session.get(Space, body.id)
-    if existing and existing.owner_id == context.user_id:
-        return existing
+    if await context.session.get(Space, body.id):
+        return await get_owned_space(context, body.id)
     await require_unique_label(context, body.label, space_id=body.id)
     await require_space_quota(context)
     space = Space(

@@ -14,7 +14,7 @@ from nextbay.models import (
     ShareWindow,
     Space,
 )
-from nextbay.scheduling.intervals import Interval, is_period_covered
+from nextbay.scheduling.intervals import Interval
 from nextbay.scheduling.periods import can_shorten_reservation
 from nextbay.scheduling.statuses import compute_live_window_status
 from nextbay.services import notifier
@@ -78,6 +78,7 @@ async def resize_window(
         if can_shorten_reservation(reservation.interval, interval)
     ]
     await require_confirmation(context, affected_reservations, confirmed_ids, shortened_ids)
+    previous_matches = await list_matching_requests(context, window)
     for reservation in affected_reservations:
         if reservation.id in shortened_ids:
             reservation.end_at = interval.end_at
@@ -87,10 +88,9 @@ async def resize_window(
         else:
             await void_reservation(context, reservation)
 
-    previous_interval = window.interval
     window.start_at, window.end_at = interval
     for request in await list_matching_requests(context, window):
-        if not is_period_covered(request.interval, [previous_interval], context.now):
+        if request not in previous_matches:
             await notifier.notify_request_matched(context, request, window)
 
 

@@ -1,5 +1,6 @@
 """An owner's actions on windows: share, change the time and end early."""
 
+from datetime import date
 from itertools import takewhile
 from uuid import UUID
 
@@ -20,15 +21,15 @@ from nextbay.services.window_queries import (
 
 
 async def create_window(context: MemberContext, body: WindowCreate) -> ShareWindow:
-    existing = await context.session.get(ShareWindow, body.id)
-    if existing and existing.owner_id == context.user_id:
-        return existing
+    if await context.session.get(ShareWindow, body.id):
+        return await get_owned_window(context, body.id)
     space = await get_owned_space(context, body.space_id)
     interval = resolve_window_interval(body.start_at, body.end_at, context.now)
     live_window = await find_live_window(context, space.id)
     if live_window:
         await require_replaceable_window(context, live_window)
-    await require_displacement_confirmation(context, body, interval)
+    displaced_dates = await list_displaced_dates(context, space.id, live_window, interval)
+    require_displacement_confirmation(displaced_dates, body.confirmed_displaced_dates)
     if live_window:
         await window_lifecycle.cancel_window(context, live_window)
     return await window_lifecycle.add_window(context, space, interval, window_id=body.id)
@@ -74,19 +75,28 @@ async def require_replaceable_window(context: MemberContext, window: ShareWindow
         )
 
 
-async def require_displacement_confirmation(
-    context: MemberContext, body: WindowCreate, interval: Interval
-) -> None:
+async def list_displaced_dates(
+    context: MemberContext, space_id: UUID, live_window: ShareWindow | None, interval: Interval
+) -> list[date]:
     """A space has one live window, so a share displaces each occurrence before its end."""
-    rule = await context.session.get(RecurrenceRule, body.space_id)
-    if rule is None or rule.is_paused:
-        return
-    displaced_occurrences = takewhile(
-        lambda occurrence: occurrence.interval.start_at < interval.end_at,
-        occurrences.iterate_pending_occurrences(context, rule),
-    )
-    displaced_dates = [occurrence.occurrence_date for occurrence in displaced_occurrences]
-    if unconfirmed_dates := set(displaced_dates).difference(body.confirmed_displaced_dates):
+    dates = set()
+    # An open window can outlast its rule: after a pause, a removal or a later return time.
+    if live_window and live_window.occurrence_date and live_window.start_at < interval.end_at:
+        dates.add(live_window.occurrence_date)
+    rule = await context.session.get(RecurrenceRule, space_id)
+    if rule and not rule.is_paused:
+        displaced_occurrences = takewhile(
+            lambda occurrence: occurrence.interval.start_at < interval.end_at,
+            occurrences.iterate_pending_occurrences(context, rule),
+        )
+        dates.update(occurrence.occurrence_date for occurrence in displaced_occurrences)
+    return sorted(dates)
+
+
+def require_displacement_confirmation(
+    displaced_dates: list[date], confirmed_dates: list[date]
+) -> None:
+    if unconfirmed_dates := set(displaced_dates).difference(confirmed_dates):
         raise ApiError(
             ErrorCode.DISPLACED_DATES_UNCONFIRMED,
             f"confirmed_displaced_dates lacks {', '.join(map(str, sorted(unconfirmed_dates)))}",
