@@ -8,6 +8,7 @@ from dev.clock import SettableClock
 from dev.databases import create_temporary_database
 from dev.settings import load_settings
 from nextbay.application import create_app
+from nextbay.jobs import advance_due_buildings
 from nextbay.models import Base
 from tests.support.factories import (
     create_building,
@@ -16,7 +17,7 @@ from tests.support.factories import (
     create_user,
     create_window,
 )
-from tests.support.times import INITIAL_TIME
+from tests.support.times import INITIAL_TIME, parse_local_time
 
 DELETE_ALL_ROWS = ";".join(
     f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)
@@ -59,6 +60,17 @@ def clock(app):
 @pytest.fixture
 def database(app):
     return app.state.context.database
+
+
+@pytest.fixture
+def run_worker_at(database, clock):
+    """Set the clock to a local time and run the job that applies due transitions."""
+
+    async def run_job(local_time):
+        clock.set_time(parse_local_time(local_time))
+        await advance_due_buildings(database, clock)
+
+    return run_job
 
 
 @pytest.fixture
