@@ -15,22 +15,42 @@ from nextbay import limits
 
 # Control characters, surrogates, and line and paragraph separators.
 FORBIDDEN_CATEGORIES = {"Cc", "Cs", "Zl", "Zp"}
-SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015\u2212]")
+# Unicode's default ignorable code points and the blank Braille pattern. Emoji and several
+# scripts need some of them between visible characters.
+INVISIBLE_CHARACTERS = (
+    r"\u00ad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e"
+    r"\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0\ufff0-\ufff8"
+    r"\U0001bca0-\U0001bca3\U0001d173-\U0001d17a\U000e0000-\U000e0fff"
+)
+BLANK_PATTERN = re.compile(rf"[\s{INVISIBLE_CHARACTERS}]*")
+SEPARATOR_PATTERN = re.compile(rf"[\s\-\u2010-\u2015\u2212{INVISIBLE_CHARACTERS}]")
+# Zero-width spaces and bidirectional controls, which come with pasted text. An unterminated
+# control would reverse the sentence that quotes the text.
+FORMATTING_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 TIME_ZONE_NAMES = available_timezones() - {"localtime", "Factory"}
 SUPPORTED_YEARS = range(2000, 2200)
 MAX_RESERVATIONS_PER_WINDOW = limits.MAX_DAYS_AHEAD * 24 * 60 // limits.MIN_DURATION_MINUTES
 
 
 def normalize_text(value: object) -> object:
-    """Trim a string and compose its accents, so that limits count characters."""
+    """Trim a string and compose its accents. Text with no visible character becomes empty."""
     if not isinstance(value, str):
         return value
-    text = unicodedata.normalize("NFC", value).strip()
+    text = normalize_characters(FORMATTING_PATTERN.sub("", value).strip())
+    return "" if BLANK_PATTERN.fullmatch(text) else text
+
+
+def normalize_password(value: object) -> object:
+    return normalize_characters(value) if isinstance(value, str) else value
+
+
+def normalize_characters(text: str) -> str:
+    """Refuse control characters, and compose accents so that limits count characters."""
     if any(unicodedata.category(character) in FORBIDDEN_CATEGORIES for character in text):
         raise PydanticCustomError(
             "invalid_characters", "text contains a control character or a line break"
         )
-    return text
+    return unicodedata.normalize("NFC", text)
 
 
 def remove_separators(text: str) -> str:
@@ -42,11 +62,10 @@ def normalize_email(text: str) -> str:
         address = validate_email(text, check_deliverability=False, test_environment=True)
     except EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "value is not an e-mail address") from error
+    # A mail header decodes `=?…?=`, which would turn the address into a different one.
+    if "=?" in address.local_part:
+        raise PydanticCustomError("invalid_email", "value contains an RFC 2047 encoded word")
     return address.normalized.lower()
-
-
-def normalize_password(password: str) -> str:
-    return unicodedata.normalize("NFC", password)
 
 
 def normalize_invite_code(text: str) -> str:
@@ -88,12 +107,12 @@ Email = Annotated[
 Password = Annotated[
     str,
     StringConstraints(max_length=limits.MAX_PASSWORD_LENGTH),
-    AfterValidator(normalize_password),
+    BeforeValidator(normalize_password),
 ]
 NewPassword = Annotated[
     str,
     StringConstraints(min_length=limits.MIN_PASSWORD_LENGTH, max_length=limits.MAX_PASSWORD_LENGTH),
-    AfterValidator(normalize_password),
+    BeforeValidator(normalize_password),
 ]
 DisplayName = Annotated[
     str, StringConstraints(min_length=1, max_length=limits.MAX_DISPLAY_NAME_LENGTH), Normalized
