@@ -42,5 +42,5 @@ async def request_password_reset(
 
 
 @router.post("/reset", status_code=204)
-async def reset_password(app: App, body: ResetPasswordInput) -> None:
-    await password_reset.reset_password(app, body)
+async def reset_password(app: App, body: ResetPasswordInput, client_address: ClientAddress) -> None:
+    await password_reset.reset_password(app, body, client_address)

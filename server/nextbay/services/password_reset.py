@@ -20,8 +20,10 @@ from nextbay.services.events import publish_user_event
 from nextbay.services.locking import lock_user
 from nextbay.services.mail_queue import enqueue_mail
 from nextbay.services.rate_limits import (
+    FAILED_LOGINS_PER_ACCOUNT,
     RESET_MAIL_PER_ACCOUNT,
     RESET_MAIL_PER_ADDRESS,
+    clear_attempts,
     count_attempt,
 )
 
@@ -52,7 +54,7 @@ async def request_password_reset(app: AppContext, email: str, client_address: st
         enqueue_mail(session, user_id=user_id, content=content, now=now, expires_at=expires_at)
 
 
-async def reset_password(app: AppContext, body: ResetPasswordInput) -> None:
+async def reset_password(app: AppContext, body: ResetPasswordInput, client_address: str) -> None:
     """Set the password, and end all of the user's sign-ins and device registrations."""
     reset = await verify_reset_code(app, body.email, body.reset_code)
     password_hash = await hash_password(body.password)
@@ -73,6 +75,8 @@ async def reset_password(app: AppContext, body: ResetPasswordInput) -> None:
         await session.execute(
             delete(DeviceRegistration).where(DeviceRegistration.user_id == user_id)
         )
+        # The failed logins that led to the reset must not block the new password.
+        await clear_attempts(session, app, FAILED_LOGINS_PER_ACCOUNT, client_address, body.email)
         await publish_user_event(session, user_id)
 
 

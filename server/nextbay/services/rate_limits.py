@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
 
-from sqlalchemy import case, update
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from nextbay.database import PrivilegedSession
@@ -74,3 +74,10 @@ async def release_attempt(
         )
         .values(attempt_count=RateLimitCounter.attempt_count - 1)
     )
+
+
+async def clear_attempts(
+    session: PrivilegedSession, app: AppContext, limit: RateLimit, *key_parts: str
+) -> None:
+    key_digest = app.signer.compute_digest(limit.name, *key_parts)
+    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_digest == key_digest))
