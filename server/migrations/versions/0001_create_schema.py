@@ -56,6 +56,7 @@ CREATE_FUNCTIONS = (
 # The sub-selects make PostgreSQL call each function once per statement instead of once per row.
 IS_OWN_BUILDING = "building_id = (SELECT get_current_building_id())"
 IS_OWN_ROW = "user_id = (SELECT get_current_user_id())"
+IS_OWN_SPACE = "owner_id = (SELECT get_current_user_id())"
 IS_ADMINISTERED = (
     f"id = (SELECT building_id FROM memberships WHERE {IS_OWN_ROW} AND role = 'admin')"
 )
@@ -89,7 +90,11 @@ MEMBER_ACCESS = {
     ),
     "spaces": (
         "SELECT, INSERT, UPDATE (label, normalized_label, note, deleted_at)",
-        {"own_building": f"USING ({IS_OWN_BUILDING})"},
+        {
+            "own_building": f"USING ({IS_OWN_BUILDING})",
+            "own_insert": f"AS RESTRICTIVE FOR INSERT WITH CHECK ({IS_OWN_SPACE})",
+            "own_update": f"AS RESTRICTIVE FOR UPDATE USING ({IS_OWN_SPACE})",
+        },
     ),
     "recurrence_rules": (
         "SELECT, INSERT, UPDATE, DELETE",
@@ -101,11 +106,17 @@ MEMBER_ACCESS = {
     ),
     "reservations": (
         "SELECT, INSERT, UPDATE (end_at, status)",
-        {"own_building": f"USING ({IS_OWN_BUILDING})"},
+        {
+            "own_building": f"USING ({IS_OWN_BUILDING})",
+            "own_insert": f"AS RESTRICTIVE FOR INSERT WITH CHECK ({IS_OWN_ROW})",
+        },
     ),
     "space_requests": (
         "SELECT, INSERT, UPDATE (status)",
-        {"own_building": f"USING ({IS_OWN_BUILDING})"},
+        {
+            "own_building": f"USING ({IS_OWN_BUILDING})",
+            "own_insert": f"AS RESTRICTIVE FOR INSERT WITH CHECK ({IS_OWN_ROW})",
+        },
     ),
     "notifications": (
         "SELECT, INSERT, UPDATE (is_read, needs_dismissal)",
