@@ -3,6 +3,7 @@
 from sqlalchemy import delete
 
 from nextbay.database import PrivilegedSession
+from nextbay.errors import ApiError, ErrorCode
 from nextbay.models import Membership, User
 from nextbay.schemas.users import UserOutput, UserProfile, UserUpdate
 from nextbay.services.callers import Caller
@@ -11,7 +12,10 @@ from nextbay.services.memberships import leave_building
 
 
 async def get_user(caller: Caller) -> UserOutput:
-    user = await caller.session.get_one(User, caller.user_id)
+    user = await caller.session.get(User, caller.user_id)
+    # A read holds no lock, so a deletion can commit after the caller is identified.
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, f"user_id={caller.user_id} is deleted")
     profile = UserProfile.model_validate(user)
     return UserOutput(**profile.model_dump(), building_id=caller.building_id)
 

@@ -15,7 +15,7 @@ from nextbay.models import Building, Membership
 from nextbay.models.base import inline_enum
 from nextbay.natural_order import build_natural_sort_key
 from nextbay.schemas.buildings import BuildingOutput, BuildingUpdate, MembershipOutput
-from nextbay.services.context import MemberContext
+from nextbay.services.context import MemberContext, create_forbidden_error
 from nextbay.services.recurrence_rules import apply_time_zone_change
 
 INVITE_CODE_ALPHABET = string.ascii_uppercase + "23456789"
@@ -31,7 +31,11 @@ async def load_building(session: AsyncSession, building_id: UUID) -> BuildingOut
         .join(Membership)
         .where(Building.id == building_id, Membership.role == inline_enum(MembershipRole.ADMIN))
     )
-    return BuildingOutput.model_validate(result.one())
+    row = result.one_or_none()
+    # A read holds no lock, so a removal can commit after the caller is identified.
+    if row is None:
+        raise create_forbidden_error("building_id", building_id)
+    return BuildingOutput.model_validate(row)
 
 
 async def update_building(context: MemberContext, body: BuildingUpdate) -> BuildingOutput:
@@ -57,5 +61,8 @@ async def list_members(context: MemberContext) -> list[MembershipOutput]:
     )
     return sorted(
         (MembershipOutput.model_validate(row) for row in rows),
-        key=lambda member: (build_natural_sort_key(member.apartment), member.display_name),
+        key=lambda member: (
+            build_natural_sort_key(member.apartment),
+            member.display_name.casefold(),
+        ),
     )
