@@ -8,6 +8,7 @@ from typing import TypeVar
 import asyncpg
 from sqlalchemy import AdaptedConnection, event
 from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from nextbay.settings import DatabaseSettings
@@ -19,6 +20,16 @@ COMMAND_TIMEOUT_SECONDS = 30
 # A process that stalls while it holds a building's lock would otherwise block that building's
 # writes indefinitely, and those would occupy the pools that all buildings share.
 SESSION_TIMEOUTS = {"lock_timeout": "8s", "idle_in_transaction_session_timeout": "30s"}
+
+# asyncpg's own errors pass SQLAlchemy unwrapped only while it sets up a new connection.
+CONNECTION_ERRORS = (
+    ConnectionError,
+    TimeoutError,
+    PoolTimeoutError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    asyncpg.PostgresError,
+)
 
 SessionT = TypeVar("SessionT", bound=AsyncSession)
 

@@ -6,9 +6,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from nextbay.database import CONNECTION_ERRORS
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.schemas.errors import ErrorResponse
 
@@ -30,9 +30,8 @@ def install_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(DBAPIError)(handle_database_error)
-    app.exception_handler(PoolTimeoutError)(handle_unavailable_database)
-    app.exception_handler(ConnectionError)(handle_unavailable_database)
-    app.exception_handler(TimeoutError)(handle_unavailable_database)
+    for error_type in CONNECTION_ERRORS:
+        app.exception_handler(error_type)(handle_unavailable_database)
     app.exception_handler(Exception)(handle_unexpected_error)
 
 

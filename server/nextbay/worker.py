@@ -8,7 +8,7 @@ from collections.abc import Awaitable, Callable
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from nextbay.clock import Clock, get_system_time
-from nextbay.database import Database
+from nextbay.database import CONNECTION_ERRORS, Database
 from nextbay.jobs import advance_due_buildings, purge_old_rows
 from nextbay.logs import configure_logging
 from nextbay.mailer import Mailer, SmtpMailer
@@ -45,8 +45,8 @@ async def run_job(job: Callable[..., Awaitable[None]], *arguments: object) -> No
     except asyncio.CancelledError:
         # APScheduler cancels running jobs at shutdown, and would log each one as an error.
         logger.info("%s was interrupted by the shutdown", job.__name__)
-    except ConnectionError as error:
-        logger.warning("%s failed: %s", job.__name__, error)
+    except CONNECTION_ERRORS as error:
+        logger.warning("%s failed: %r", job.__name__, error)
     except Exception:
         logger.exception("%s failed", job.__name__)
 

@@ -10,8 +10,9 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import DBAPIError
 
+from nextbay.database import CONNECTION_ERRORS
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.event_hub import EventHub, Subscription
 from nextbay.routers.dependencies import App, ClientAddress
@@ -38,7 +39,7 @@ async def stream_events(socket: WebSocket, app: App, client_address: ClientAddre
             await serve_subscription(socket, app, claims)
         except ApiError as error:
             await close_socket(socket, error.code)
-        except (SQLAlchemyError, ConnectionError):
+        except (DBAPIError, *CONNECTION_ERRORS):
             await close_socket(socket, ErrorCode.SERVICE_UNAVAILABLE)
 
 
@@ -99,4 +100,5 @@ async def refresh_subscription(
 
 
 async def close_socket(socket: WebSocket, code: ErrorCode) -> None:
-    await socket.close(CLOSE_CODE_OFFSET + code.status_code, reason=code.value)
+    async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+        await socket.close(CLOSE_CODE_OFFSET + code.status_code, reason=code.value)

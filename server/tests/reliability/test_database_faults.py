@@ -1,6 +1,7 @@
 import asyncio
 from uuid import uuid4
 
+import asyncpg
 import pytest
 
 from nextbay import event_hub
@@ -71,6 +72,19 @@ async def test_write_whose_backend_is_terminated_gets_503_and_can_be_retried(
     assert await neighbour.fetch_json("GET", "/reservations") == []
     await neighbour.fetch_json("POST", "/reservations", body)
     assert len(await list_notifications(owner, "reservation_created")) == 1
+
+
+async def test_connection_that_closes_during_its_set_up_gets_503(client, monkeypatch):
+    connect = asyncpg.connect
+
+    async def open_closed_connection(*arguments, **options):
+        connection = await connect(*arguments, **options)
+        await connection.close()
+        return connection
+
+    monkeypatch.setattr(asyncpg, "connect", open_closed_connection)
+
+    assert get_error(await client.get("/health")) == UNAVAILABLE
 
 
 async def test_new_socket_closes_with_4503_during_an_outage(app, database_proxy):
