@@ -1,0 +1,60 @@
+import { jwtDecode } from 'jwt-decode';
+
+import { resetBuildingStore, useBuildingStore } from '../stores/buildingStore';
+import { hideSnackbar, removeSheetAndDialog } from '../stores/overlayStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { deletePersistedQueries } from './queryCache';
+
+/** Keeps the session store and the token storage in step. */
+export function createSession({ tokenStorage, localNotifications }) {
+  function setTokens(tokens) {
+    useSessionStore.setState({
+      tokens,
+      userId: jwtDecode(tokens.accessToken).sub,
+      endReason: null,
+    });
+  }
+
+  async function restoreSession() {
+    if (useSessionStore.getState().isRestored) return;
+    try {
+      await useBuildingStore.persist.rehydrate();
+      const tokens = await tokenStorage.loadTokens();
+      if (tokens) setTokens(tokens);
+    } finally {
+      useSessionStore.setState({ isRestored: true });
+    }
+  }
+
+  async function saveTokens(tokens) {
+    setTokens(tokens);
+    await tokenStorage.saveTokens(tokens);
+  }
+
+  async function startSession(tokens) {
+    // A restored phone backup can hold a building without the tokens of its member.
+    useBuildingStore.setState({ building: null, formerBuildingName: null });
+    await saveTokens(tokens);
+  }
+
+  /** Removes everything that belongs to the account from this phone. */
+  async function endSession(endReason) {
+    removeSheetAndDialog();
+    hideSnackbar();
+    useSessionStore.setState({ tokens: null, userId: null, endReason });
+    resetBuildingStore();
+    await Promise.all([
+      tokenStorage.deleteTokens(),
+      deletePersistedQueries(),
+      localNotifications.clearNotifications(),
+    ]);
+  }
+
+  return {
+    getTokens: () => useSessionStore.getState().tokens,
+    restoreSession,
+    startSession,
+    saveTokens,
+    endSession,
+  };
+}

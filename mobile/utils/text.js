@@ -1,0 +1,49 @@
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Counts code points after composing accents, as the server does. */
+export function countCharacters(text) {
+  return [...text.normalize('NFC')].length;
+}
+
+/** Removes case and accents, so that "chloe" finds "Chloé". */
+function normalizeSearchText(text) {
+  return text
+    .trim()
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Returns the items whose text contains every word of `searchText`. */
+export function filterBySearchText(items, searchText, getText) {
+  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  return items.filter((item) =>
+    words.every((word) => normalizeSearchText(getText(item)).includes(word)),
+  );
+}
+
+/** "1 space" or "2 spaces" */
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "MK" for "Maja Kovač" */
+export function formatInitials(displayName) {
+  const initials = displayName
+    .trim()
+    .split(/\s+/)
+    .map(([firstCharacter]) => firstCharacter);
+  return (initials[0] + (initials.length > 1 ? initials.at(-1) : '')).toUpperCase();
+}
+
+/** "Ana Novak · apt 12", for a line of its own. */
+export function formatNeighbourLine(neighbour) {
+  return neighbour ? `${neighbour.displayName} · apt ${neighbour.apartment}` : 'A former neighbour';
+}
+
+/** "Ben (apt 4)", for use inside a sentence. */
+export function formatNeighbour(neighbour) {
+  return neighbour ? `${neighbour.displayName} (apt ${neighbour.apartment})` : 'A former neighbour';
+}
