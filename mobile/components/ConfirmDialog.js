@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { closeDialog } from '../stores/overlayStore';
+import { reportSuccess } from '../utils/feedback';
+import Dialog from './Dialog';
+import SubmitButton from './SubmitButton';
+
+/** Asks before a write, runs the async `onConfirm`, and stays open with a retry if that fails. */
+export default function ConfirmDialog({
+  confirmLabel,
+  confirmVariant = 'destructive',
+  isConfirmDisabled,
+  onConfirm,
+  successMessage,
+  ...dialogProps
+}) {
+  const confirmation = useMutation({
+    mutationFn: () => onConfirm(),
+    onSuccess() {
+      closeDialog();
+      if (successMessage) reportSuccess(successMessage);
+    },
+  });
+  return (
+    <Dialog
+      isDismissible={!confirmation.isPending}
+      action={
+        <SubmitButton
+          label={confirmLabel}
+          variant={confirmVariant}
+          error={confirmation.error}
+          isLoading={confirmation.isPending}
+          isDisabled={isConfirmDisabled}
+          onPress={confirmation.mutate}
+        />
+      }
+      {...dialogProps}
+    />
+  );
+}
