@@ -1,0 +1,27 @@
+import FormScreen from '../../components/FormScreen';
+import SubmitButton from '../../components/SubmitButton';
+import { useForgotPasswordMutation } from '../../hooks/auth';
+import { useForm } from '../../hooks/useForm';
+import { fields } from '../../utils/validation';
+import EmailField from './EmailField';
+
+export default function ForgotPasswordScreen({ navigation, route }) {
+  const forgotPassword = useForgotPasswordMutation();
+  const form = useForm({
+    fields: { email: fields.email },
+    initialValues: route.params,
+    async onSubmit({ email }) {
+      await forgotPassword.mutateAsync({ email });
+      navigation.navigate('ResetPassword', { email: email.trim() });
+    },
+  });
+  return (
+    <FormScreen
+      title="Forgot password"
+      introduction="We'll e-mail you a code, with which you can choose a new password."
+    >
+      <EmailField {...form.getFieldProps('email')} />
+      <SubmitButton label="Send code" {...form.submitProps} />
+    </FormScreen>
+  );
+}
