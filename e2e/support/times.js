@@ -1,0 +1,16 @@
+const { DateTime } = require('luxon');
+
+const TIME_ZONE = 'Europe/Berlin';
+const TODAY = '2027-01-13'; // A Wednesday.
+
+/** Expands "17:00" (on TODAY) or "2027-01-16 09:00" to a local ISO 8601 time. */
+function expandLocalTime(text) {
+  return (text.includes(' ') ? text : `${TODAY} ${text}`).replace(' ', 'T');
+}
+
+/** Like expandLocalTime, with the offset of the building's time zone. */
+function parseLocalTime(text) {
+  return DateTime.fromISO(expandLocalTime(text), { zone: TIME_ZONE }).toISO();
+}
+
+module.exports = { TIME_ZONE, expandLocalTime, parseLocalTime };

@@ -1,0 +1,5 @@
+const { prepareDatabase, requireChromiumPath, requireVirtualEnvironment } = require('./setup');
+
+requireVirtualEnvironment();
+requireChromiumPath();
+prepareDatabase('test');
