@@ -17,6 +17,11 @@ export function createEventSocket({ apiUrl, WebSocket, api }) {
     const socket = new WebSocket(url);
     currentSocket = socket;
     socket.onopen = async () => {
+      // Android ignores close() on a socket that is still connecting.
+      if (socket !== currentSocket) {
+        socket.close();
+        return;
+      }
       try {
         socket.send(JSON.stringify({ accessToken: await getAccessToken() }));
       } catch {

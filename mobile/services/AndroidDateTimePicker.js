@@ -18,32 +18,37 @@ export default function AndroidDateTimePicker({
   onDismiss,
 }) {
   useEffect(() => {
+    // Without onError, a dialog that fails to open would leave an empty overlay over the screen.
+    const sharedOptions = { timeZoneName: timeZone, onDismiss, onError: onDismiss };
+
     function openTimeDialog(date) {
       DateTimePickerAndroid.open({
+        ...sharedOptions,
         mode: 'time',
         value: date,
         is24Hour: true,
         minuteInterval: limits.TIME_STEP_MINUTES,
-        timeZoneName: timeZone,
         onValueChange: (_event, selectedDate) => onConfirm(selectedDate.getTime()),
-        onDismiss,
       });
     }
 
     function openDateDialog(date) {
       DateTimePickerAndroid.open({
+        ...sharedOptions,
         mode: 'date',
         value: date,
         minimumDate: minTime && new Date(minTime),
         maximumDate: maxTime && new Date(maxTime),
-        timeZoneName: timeZone,
         onValueChange: (_event, selectedDate) => openTimeDialog(selectedDate),
-        onDismiss,
       });
     }
 
     const openFirstDialog = mode === 'time' ? openTimeDialog : openDateDialog;
     openFirstDialog(new Date(initialTime));
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+      DateTimePickerAndroid.dismiss('time');
+    };
   }, [mode, initialTime, minTime, maxTime, timeZone, onConfirm, onDismiss]);
 
   return null;

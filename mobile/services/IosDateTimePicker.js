@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import limits from '../api/limits.json';
 import PickerDialog from '../components/PickerDialog';
+import { toZonedTime } from '../utils/timeFormat';
 
 /** @param {import('../hooks/useTimePicker').PickerProps} props */
 export default function IosDateTimePicker({
@@ -28,7 +29,7 @@ export default function IosDateTimePicker({
         minimumDate={minTime && new Date(minTime)}
         maximumDate={maxTime && new Date(maxTime)}
         minuteInterval={limits.TIME_STEP_MINUTES}
-        timeZoneName={timeZone}
+        timeZoneName={toZonedTime(initialTime, timeZone).zoneName}
         locale="en-GB"
         themeVariant={theme.dark ? 'dark' : 'light'}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}

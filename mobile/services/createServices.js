@@ -26,7 +26,7 @@ export function createServices({
   });
   const api = createApiClient({ sendRequest, session, getServerTime });
   const eventSocket = createEventSocket({ apiUrl, WebSocket, api });
-  const pushGateway = createPushGateway({ api, eventSocket });
+  const pushGateway = createPushGateway({ api, eventSocket, session });
 
   // Registered outside React, because the background fetch runs without a rendered app.
   pushGateway.onMessage(async (notifications) => {

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 import * as backgroundFetch from './backgroundFetch';
+import { runBackgroundUpdate } from './backgroundUpdate';
 import * as calendar from './calendar';
 import { createServices } from './createServices';
 import IosDateTimePicker from './IosDateTimePicker';
@@ -11,28 +12,26 @@ import { createPushGateway } from './pushGateway';
 import * as sharing from './sharing';
 import * as tokenStorage from './tokenStorage';
 
-/** Builds the services on the phone's own adapters. Call it once, when the bundle loads. */
-export function createDeviceServices(apiUrl) {
+export const DEVICE_ADAPTERS = {
+  fetch: globalThis.fetch,
+  WebSocket: globalThis.WebSocket,
+  platform: Platform.OS,
+  tokenStorage,
+  localNotifications,
+  linking: Linking,
+  calendar,
+  sharing,
+  DateTimePicker: Platform.select({ ios: IosDateTimePicker, android: AndroidDateTimePicker }),
+  createPushGateway: (connection) => createPushGateway({ ...connection, backgroundFetch }),
+};
+
+/** Builds the services for a phone. Call it once, when the bundle loads. */
+export function createDeviceServices(apiUrl, adapters = DEVICE_ADAPTERS) {
   // By default NetInfo polls a third-party host on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  const services = createServices({
-    apiUrl,
-    fetch,
-    WebSocket,
-    platform: Platform.OS,
-    tokenStorage,
-    localNotifications,
-    linking: Linking,
-    calendar,
-    sharing,
-    DateTimePicker: Platform.select({ ios: IosDateTimePicker, android: AndroidDateTimePicker }),
-    createPushGateway: (connection) => createPushGateway({ ...connection, backgroundFetch }),
-  });
-
-  backgroundFetch.defineTask(async () => {
-    await services.session.restoreSession();
-    await services.pushGateway.deliverNewMessages();
-  });
+  const services = createServices({ apiUrl, ...adapters });
+  services.session.addEndListener(sharing.deleteSharedFiles);
+  backgroundFetch.defineTask(() => runBackgroundUpdate(services));
   return services;
 }

@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'parking';
+const PROMPTED_STORAGE_KEY = 'nextbay.hasPromptedForNotifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -24,15 +26,19 @@ async function createChannel() {
 
 /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
 export async function getPermissionStatus() {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status !== 'denied' || !canAskAgain) return status;
+  // Android 13 and later report this state both before the first prompt and after one refusal.
+  return (await AsyncStorage.getItem(PROMPTED_STORAGE_KEY)) ? 'denied' : 'undetermined';
 }
 
 /** Shows the system's prompt, unless the user has answered it before. */
 export async function requestPermission() {
   // Android 13 shows the prompt only once a channel exists.
   await createChannel();
-  if ((await getPermissionStatus()) === 'undetermined')
-    await Notifications.requestPermissionsAsync();
+  if ((await getPermissionStatus()) !== 'undetermined') return;
+  await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(PROMPTED_STORAGE_KEY, 'true');
 }
 
 export function openSettings() {
@@ -61,6 +67,7 @@ export function replaceReminders(reminders) {
 }
 
 export async function clearNotifications() {
+  Notifications.clearLastNotificationResponse();
   await replaceReminders([]);
   await Notifications.dismissAllNotificationsAsync();
 }

@@ -20,7 +20,7 @@ const CURSOR_STORAGE_KEY = 'nextbay.notificationCursor';
  * A PushGateway without a push vendor: it fetches notifications after each socket event, and
  * whenever the operating system runs the background fetch.
  */
-export function createPushGateway({ api, eventSocket, backgroundFetch }) {
+export function createPushGateway({ api, eventSocket, session, backgroundFetch }) {
   const handlers = new Set();
   let lastDelivery = Promise.resolve();
 
@@ -28,11 +28,13 @@ export function createPushGateway({ api, eventSocket, backgroundFetch }) {
     const { userId } = useSessionStore.getState();
     const notifications = await api.sendRequest('GET', '/notifications');
     const cursor = JSON.parse(await AsyncStorage.getItem(CURSOR_STORAGE_KEY));
+    if (userId !== useSessionStore.getState().userId) return;
+
     const isFirstFetch = cursor?.userId !== userId;
     const lastId = Math.max(notifications[0]?.id ?? 0, isFirstFetch ? 0 : cursor.lastId);
     await AsyncStorage.setItem(CURSOR_STORAGE_KEY, JSON.stringify({ userId, lastId }));
     // What an account received before it signed in on this phone shows in Activity only.
-    if (isFirstFetch || userId !== useSessionStore.getState().userId) return;
+    if (isFirstFetch) return;
 
     const arrivals = notifications.filter(({ id, isRead }) => id > cursor.lastId && !isRead);
     if (arrivals.length > 0) await Promise.all([...handlers].map((handler) => handler(arrivals)));
@@ -57,10 +59,16 @@ export function createPushGateway({ api, eventSocket, backgroundFetch }) {
     ]);
   }
 
-  async function unregister(deviceId) {
-    await Promise.all([
+  function stopDelivery() {
+    return Promise.all([
       backgroundFetch.unregisterTask(),
       AsyncStorage.removeItem(CURSOR_STORAGE_KEY),
+    ]);
+  }
+
+  async function unregister(deviceId) {
+    await Promise.all([
+      stopDelivery(),
       api.sendRequest('DELETE', '/devices/{deviceId}', { params: { path: { deviceId } } }),
     ]);
   }
@@ -71,5 +79,6 @@ export function createPushGateway({ api, eventSocket, backgroundFetch }) {
   }
 
   eventSocket.subscribe(deliverNewMessages);
+  session.addEndListener(stopDelivery);
   return { register, unregister, onMessage, deliverNewMessages };
 }

@@ -7,6 +7,8 @@ import { deletePersistedQueries } from './queryCache';
 
 /** Keeps the session store and the token storage in step. */
 export function createSession({ tokenStorage, localNotifications }) {
+  const endListeners = [];
+
   function setTokens(tokens) {
     useSessionStore.setState({
       tokens,
@@ -47,7 +49,13 @@ export function createSession({ tokenStorage, localNotifications }) {
       tokenStorage.deleteTokens(),
       deletePersistedQueries(),
       localNotifications.clearNotifications(),
+      ...endListeners.map((listener) => listener()),
     ]);
+  }
+
+  /** Calls `listener` whenever a session ends: by sign-out, expiry or account deletion. */
+  function addEndListener(listener) {
+    endListeners.push(listener);
   }
 
   return {
@@ -56,5 +64,6 @@ export function createSession({ tokenStorage, localNotifications }) {
     startSession,
     saveTokens,
     endSession,
+    addEndListener,
   };
 }

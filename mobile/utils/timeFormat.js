@@ -9,8 +9,14 @@ const DAYS_PER_WEEK = 7;
 const RELATIVE_DAY_NAMES = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 const DATE_FORMAT = 'ccc d LLL';
 
+/**
+ * Uses the phone's zone if the phone does not know `timeZone`. Hermes on iOS rejects aliases that
+ * another phone can have reported for the building.
+ */
 export function toZonedTime(time, timeZone) {
-  return DateTime.fromMillis(time, { zone: timeZone, locale: 'en-US' });
+  const phoneTime = DateTime.fromMillis(time, { locale: 'en-US' });
+  const zonedTime = phoneTime.setZone(timeZone);
+  return zonedTime.isValid ? zonedTime : phoneTime;
 }
 
 /** Returns the number of calendar days from today to `time`, in the building's time zone. */
