@@ -1,4 +1,5 @@
-// Builds the iOS and Android production bundles, and fails if either includes a file from dev/.
+// Builds the iOS and Android production bundles, and fails if either includes a file from dev/ or
+// is too large.
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
@@ -7,6 +8,7 @@ const { exitWithMessage } = require('./setup');
 
 const MOBILE_DIRECTORY = path.resolve(__dirname, '../mobile');
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
+const MAX_BYTECODE_MEGABYTES = 5;
 
 function readJson(relativePath) {
   return JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
@@ -39,5 +41,9 @@ for (const platform of ['ios', 'android']) {
   if (devSources.length > 0)
     exitWithMessage(`The ${platform} bundle includes ${devSources.join(', ')}`);
   const megabytes = fs.statSync(path.join(OUTPUT_DIRECTORY, bundle)).size / 1e6;
+  if (megabytes >= MAX_BYTECODE_MEGABYTES)
+    exitWithMessage(
+      `The ${platform} bundle has ${megabytes} MB, the limit is ${MAX_BYTECODE_MEGABYTES} MB`,
+    );
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode, no file from dev/`);
 }

@@ -8,5 +8,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  icon: './icon.png',
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: './icon.png' },
 };
