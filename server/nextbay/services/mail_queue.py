@@ -108,12 +108,9 @@ async def schedule_retry(database: Database, mail: OutgoingMail, now: datetime) 
 
 def build_message(mail: OutgoingMail, recipient: str, now: datetime) -> EmailMessage:
     validated = validate_email(recipient, check_deliverability=False, test_environment=True)
-    # The ASCII form of an internationalized domain needs no SMTPUTF8 support from the server.
-    address = validated.ascii_email or recipient
     message = EmailMessage()
-    message["To"] = address
-    if message["To"] != address:
-        raise ValueError("recipient contains an encoded word that decodes to another address")
+    # The ASCII form of an internationalized domain needs no SMTPUTF8 support from the server.
+    message["To"] = validated.ascii_email or recipient
     message["Subject"] = mail.subject
     message["Date"] = now
     message.set_content(mail.body, cte="quoted-printable")
