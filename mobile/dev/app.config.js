@@ -10,5 +10,6 @@ module.exports = {
   userInterfaceStyle,
   icon: './icon.png',
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: './icon.png' },
+  // Expo resolves a relative favicon path against the working directory.
+  web: { favicon: require.resolve('./icon.png') },
 };
