@@ -18,11 +18,13 @@ from nextbay.services.reservation_queries import list_space_history
 from nextbay.services.window_queries import find_live_window
 
 
-async def get_owned_space(context: MemberContext, space_id: UUID) -> Space:
+async def get_owned_space(
+    context: MemberContext, space_id: UUID, *, allow_deleted: bool = False
+) -> Space:
     space = await context.session.get(Space, space_id)
-    if space is None or space.owner_id != context.user_id or space.deleted_at:
-        raise create_forbidden_error("space_id", space_id)
-    return space
+    if space and space.owner_id == context.user_id and (allow_deleted or not space.deleted_at):
+        return space
+    raise create_forbidden_error("space_id", space_id)
 
 
 async def create_space(context: MemberContext, body: SpaceCreate) -> Space:
@@ -55,7 +57,9 @@ async def update_space(context: MemberContext, space_id: UUID, body: SpaceUpdate
 
 
 async def delete_space(context: MemberContext, space_id: UUID) -> None:
-    space = await get_owned_space(context, space_id)
+    space = await get_owned_space(context, space_id, allow_deleted=True)
+    if space.deleted_at:
+        return
     if window := await find_live_window(context, space_id):
         raise ApiError(
             ErrorCode.SPACE_HAS_WINDOW, f"space_id={space_id} has the live window_id={window.id}"

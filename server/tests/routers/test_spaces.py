@@ -127,6 +127,18 @@ async def test_deleted_space_is_not_listed(owner, space):
     assert await owner.fetch_json("GET", "/spaces") == []
 
 
+async def test_repeated_deletion_succeeds(owner, space):
+    await delete_space(owner, space)
+
+    assert (await delete_space(owner, space)).status_code == 204
+
+
+async def test_neighbour_cannot_repeat_a_deletion(owner, neighbour, space):
+    await delete_space(owner, space)
+
+    assert get_error(await delete_space(neighbour, space)) == (403, "forbidden")
+
+
 async def test_deleted_space_cannot_be_shared(owner, space):
     await delete_space(owner, space)
 
