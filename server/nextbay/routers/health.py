@@ -4,12 +4,12 @@ from fastapi import APIRouter
 from sqlalchemy import text
 
 from nextbay.routers.dependencies import MemberTransaction
-from nextbay.schemas.base import Schema
+from nextbay.schemas.base import OutputSchema
 
 router = APIRouter(tags=["health"])
 
 
-class HealthOutput(Schema):
+class HealthOutput(OutputSchema):
     status: Literal["ok"]
 
 

@@ -1,4 +1,4 @@
-from nextbay.schemas.base import Schema
+from nextbay.schemas.base import InputSchema, OutputSchema
 from nextbay.schemas.fields import (
     Apartment,
     DisplayName,
@@ -10,36 +10,36 @@ from nextbay.schemas.fields import (
 )
 
 
-class SignupInput(Schema):
+class SignupInput(InputSchema):
     email: Email
     password: NewPassword
     display_name: DisplayName
     apartment: Apartment
 
 
-class LoginInput(Schema):
+class LoginInput(InputSchema):
     email: Email
     password: Password
 
 
-class RefreshTokenInput(Schema):
+class RefreshTokenInput(InputSchema):
     refresh_token: Token
 
 
-class ForgotPasswordInput(Schema):
+class ForgotPasswordInput(InputSchema):
     email: Email
 
 
-class ResetPasswordInput(Schema):
+class ResetPasswordInput(InputSchema):
     email: Email
     reset_code: ResetCode
     password: NewPassword
 
 
-class TokenPair(Schema):
+class TokenPair(OutputSchema):
     access_token: str
     refresh_token: str
 
 
-class SocketAuthentication(Schema):
+class SocketAuthentication(InputSchema):
     access_token: Token

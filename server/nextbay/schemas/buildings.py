@@ -4,32 +4,32 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from nextbay.enums import MembershipRole
-from nextbay.schemas.base import Neighbour, Schema
+from nextbay.schemas.base import InputSchema, Neighbour, OutputSchema
 from nextbay.schemas.fields import BuildingName, InviteCode, StreetLabel, TimeZoneName
 
 
-class BuildingCreate(Schema):
+class BuildingCreate(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     name: BuildingName
     street_label: StreetLabel = ""
     time_zone: TimeZoneName
 
 
-class BuildingUpdate(Schema):
+class BuildingUpdate(InputSchema):
     name: BuildingName | None = None
     street_label: StreetLabel | None = None
     time_zone: TimeZoneName | None = None
 
 
-class BuildingJoin(Schema):
+class BuildingJoin(InputSchema):
     invite_code: InviteCode
 
 
-class AdminTransfer(Schema):
+class AdminTransfer(InputSchema):
     user_id: UUID
 
 
-class BuildingOutput(Schema):
+class BuildingOutput(OutputSchema):
     id: UUID
     name: str
     street_label: str

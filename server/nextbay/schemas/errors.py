@@ -4,11 +4,11 @@ from uuid import UUID
 from pydantic import Field
 
 from nextbay.errors import ErrorCode
-from nextbay.schemas.base import Neighbour, Schema
+from nextbay.schemas.base import Neighbour, OutputSchema
 from nextbay.schemas.reservations import SpaceReservation
 
 
-class ErrorDetails(Schema):
+class ErrorDetails(OutputSchema):
     affected_reservations: list[SpaceReservation] | None = Field(
         default=None,
         description="With `reservations_unconfirmed`: the reservations that the change affects.",
@@ -29,7 +29,7 @@ class ErrorDetails(Schema):
     )
 
 
-class ErrorResponse(Schema):
+class ErrorResponse(OutputSchema):
     code: ErrorCode
     message: str
     field_errors: dict[str, str] | None = Field(

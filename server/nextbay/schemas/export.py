@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from nextbay.schemas.base import Schema
+from nextbay.schemas.base import OutputSchema
 from nextbay.schemas.buildings import MembershipOutput
 from nextbay.schemas.devices import DeviceRegistrationOutput
 from nextbay.schemas.notifications import NotificationRecord
@@ -16,7 +16,7 @@ class ExportedReservation(ReservationOutput):
     space_label: str
 
 
-class AccountExport(Schema):
+class AccountExport(OutputSchema):
     """The caller's own data. It names no neighbour and holds no credential or invitation code."""
 
     exported_at: datetime

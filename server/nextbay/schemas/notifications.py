@@ -4,17 +4,17 @@ from uuid import UUID
 from pydantic import Field
 
 from nextbay.enums import NotificationKind
-from nextbay.schemas.base import Neighbour, Schema
+from nextbay.schemas.base import InputSchema, Neighbour, OutputSchema
 
 # The largest integer that JavaScript represents exactly.
 MAX_NOTIFICATION_ID = 2**53 - 1
 
 
-class NotificationsRead(Schema):
+class NotificationsRead(InputSchema):
     up_to_id: int = Field(ge=0, le=MAX_NOTIFICATION_ID)
 
 
-class NotificationRecord(Schema):
+class NotificationRecord(OutputSchema):
     """An event for one recipient.
 
     | kind | recipient | `subjectId` | `startAt`, `endAt` |

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nextbay.schemas.base import Schema, TimeInterval
+from nextbay.schemas.base import OutputSchema, TimeInterval
 from nextbay.schemas.fields import WallClockTime
 from nextbay.schemas.reservations import ReservationConfirmation
 
@@ -27,7 +27,7 @@ class Occurrence(TimeInterval):
     is_skipped: bool
 
 
-class RecurrenceRuleOutput(Schema):
+class RecurrenceRuleOutput(OutputSchema):
     space_id: UUID
     weekdays: list[int]
     start_time: time

@@ -4,28 +4,28 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from nextbay.enums import ReservationStatus
-from nextbay.schemas.base import Neighbour, Schema, SpaceSummary
+from nextbay.schemas.base import InputSchema, Neighbour, OutputSchema, SpaceSummary
 from nextbay.schemas.fields import ReservationIds, Timestamp
 
 
-class ReservationCreate(Schema):
+class ReservationCreate(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     window_id: UUID
     start_at: Timestamp | None = None
     end_at: Timestamp
 
 
-class ReservationUpdate(Schema):
+class ReservationUpdate(InputSchema):
     end_at: Timestamp
 
 
-class ReservationConfirmation(Schema):
+class ReservationConfirmation(InputSchema):
     """The owner's consent to void or shorten the listed reservations."""
 
     confirmed_reservation_ids: ReservationIds = Field(default_factory=list)
 
 
-class ReservationOutput(Schema):
+class ReservationOutput(OutputSchema):
     id: UUID
     window_id: UUID
     space_id: UUID

@@ -4,17 +4,17 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from nextbay.enums import SpaceRequestStatus
-from nextbay.schemas.base import Neighbour, Schema
+from nextbay.schemas.base import InputSchema, Neighbour, OutputSchema
 from nextbay.schemas.fields import Timestamp
 
 
-class SpaceRequestCreate(Schema):
+class SpaceRequestCreate(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     start_at: Timestamp | None = None
     end_at: Timestamp
 
 
-class SpaceRequestOutput(Schema):
+class SpaceRequestOutput(OutputSchema):
     id: UUID
     building_id: UUID
     user_id: UUID

@@ -4,19 +4,19 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from nextbay.enums import SpaceState
-from nextbay.schemas.base import Schema, SpaceSummary, TimeInterval
+from nextbay.schemas.base import InputSchema, SpaceSummary, TimeInterval
 from nextbay.schemas.fields import SpaceLabel, SpaceNote
 from nextbay.schemas.recurrence_rules import OwnedRecurrenceRule
 from nextbay.schemas.windows import OwnedWindow
 
 
-class SpaceCreate(Schema):
+class SpaceCreate(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     label: SpaceLabel
     note: SpaceNote = None
 
 
-class SpaceUpdate(Schema):
+class SpaceUpdate(InputSchema):
     label: SpaceLabel | None = None
     note: SpaceNote = Field(default=None, description="Null or empty text removes the note.")
 

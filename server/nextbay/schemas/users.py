@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from nextbay.schemas.base import Schema
+from nextbay.schemas.base import InputSchema, OutputSchema
 from nextbay.schemas.fields import Apartment, DisplayName
 
 
-class UserUpdate(Schema):
+class UserUpdate(InputSchema):
     display_name: DisplayName | None = None
     apartment: Apartment | None = None
     notify_new_free: bool | None = None
@@ -13,7 +13,7 @@ class UserUpdate(Schema):
     notify_space_requests: bool | None = None
 
 
-class UserProfile(Schema):
+class UserProfile(OutputSchema):
     id: UUID
     email: str
     display_name: str

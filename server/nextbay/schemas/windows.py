@@ -4,12 +4,12 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from nextbay.enums import WindowStatus
-from nextbay.schemas.base import Neighbour, Schema, SpaceSummary, TimeInterval
+from nextbay.schemas.base import InputSchema, Neighbour, OutputSchema, SpaceSummary, TimeInterval
 from nextbay.schemas.fields import Timestamp
 from nextbay.schemas.reservations import ReservationConfirmation, SpaceReservation
 
 
-class WindowCreate(Schema):
+class WindowCreate(InputSchema):
     id: UUID = Field(default_factory=uuid4)
     space_id: UUID
     start_at: Timestamp | None = None
@@ -21,7 +21,7 @@ class WindowUpdate(ReservationConfirmation):
     end_at: Timestamp
 
 
-class WindowOutput(Schema):
+class WindowOutput(OutputSchema):
     id: UUID
     space_id: UUID
     building_id: UUID
