@@ -1,16 +1,18 @@
 """Finds the space requests that a window can meet."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from nextbay.models import (
-    IS_OPEN_REQUEST,
-    ShareWindow,
-    SpaceRequest,
-)
+from nextbay.models import IS_OPEN_REQUEST, ShareWindow, SpaceRequest
 from nextbay.scheduling.intervals import Interval, is_period_covered
 from nextbay.services import notifier
 from nextbay.services.context import BuildingContext
 from nextbay.services.window_queries import load_free_intervals
+
+SELECT_NEIGHBOURS_REQUESTS = select(SpaceRequest).where(
+    SpaceRequest.building_id == bindparam("building_id"),
+    SpaceRequest.user_id != bindparam("owner_id"),
+    IS_OPEN_REQUEST,
+)
 
 
 async def list_matching_requests(
@@ -18,11 +20,8 @@ async def list_matching_requests(
 ) -> list[SpaceRequest]:
     """Return neighbours' open requests for whose whole period `window` is free."""
     result = await context.session.scalars(
-        select(SpaceRequest).where(
-            SpaceRequest.building_id == context.building_id,
-            SpaceRequest.user_id != window.owner_id,
-            IS_OPEN_REQUEST,
-        )
+        SELECT_NEIGHBOURS_REQUESTS,
+        {"building_id": context.building_id, "owner_id": window.owner_id},
     )
     requests = result.all()
     if not requests:
@@ -39,6 +38,6 @@ async def notify_matching_requests(
     context: BuildingContext, window: ShareWindow, *, released_interval: Interval
 ) -> None:
     """Notify the requests that `window` matches now that `released_interval` is free."""
-    for request in await list_matching_requests(context, window):
-        if request.interval.overlaps(released_interval):
-            await notifier.notify_request_matched(context, request, window)
+    matches = await list_matching_requests(context, window)
+    new_matches = [request for request in matches if request.interval.overlaps(released_interval)]
+    await notifier.notify_requests_matched(context, new_matches, window)

@@ -89,9 +89,9 @@ async def resize_window(
             await void_reservation(context, reservation)
 
     window.start_at, window.end_at = interval
-    for request in await list_matching_requests(context, window):
-        if request not in previous_matches:
-            await notifier.notify_request_matched(context, request, window)
+    matches = await list_matching_requests(context, window)
+    new_matches = [request for request in matches if request not in previous_matches]
+    await notifier.notify_requests_matched(context, new_matches, window)
 
 
 async def close_window(

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.models import (
@@ -15,11 +15,16 @@ from nextbay.models import (
 from nextbay.scheduling.intervals import Interval, compute_free_intervals
 from nextbay.services.context import BuildingContext
 
+SELECT_LIVE_WINDOW = select(ShareWindow).where(
+    ShareWindow.space_id == bindparam("space_id"), IS_LIVE_WINDOW
+)
+SELECT_ACTIVE_RESERVATIONS = select(Reservation).where(
+    Reservation.window_id == bindparam("window_id"), IS_ACTIVE_RESERVATION
+)
+
 
 async def find_live_window(context: BuildingContext, space_id: UUID) -> ShareWindow | None:
-    windows = await context.session.scalars(
-        select(ShareWindow).where(ShareWindow.space_id == space_id, IS_LIVE_WINDOW)
-    )
+    windows = await context.session.scalars(SELECT_LIVE_WINDOW, {"space_id": space_id})
     return windows.one_or_none()
 
 
@@ -27,7 +32,7 @@ async def list_active_reservations(
     context: BuildingContext, window: ShareWindow
 ) -> Sequence[Reservation]:
     reservations = await context.session.scalars(
-        select(Reservation).where(Reservation.window_id == window.id, IS_ACTIVE_RESERVATION)
+        SELECT_ACTIVE_RESERVATIONS, {"window_id": window.id}
     )
     return reservations.all()
 
