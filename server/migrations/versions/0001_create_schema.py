@@ -347,7 +347,12 @@ def create_tables() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name="pk_notifications"),
     )
-    op.create_index("ix_notifications_actor_id", "notifications", ["actor_id"])
+    op.create_index(
+        "ix_notifications_actor_id",
+        "notifications",
+        ["actor_id"],
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
     op.create_index(
         "ix_notifications_user_id_needs_dismissal_id",
         "notifications",
@@ -455,6 +460,12 @@ def create_tables() -> None:
         ["building_id"],
         postgresql_where=sa.text("status = 'open'"),
     )
+    op.create_index(
+        "ix_space_requests_open_end",
+        "space_requests",
+        ["end_at"],
+        postgresql_where=sa.text("status = 'open'"),
+    )
     op.create_index("ix_space_requests_user_id", "space_requests", ["user_id"])
     op.create_table(
         "reservations",
@@ -485,6 +496,12 @@ def create_tables() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name="pk_reservations"),
+    )
+    op.create_index(
+        "ix_reservations_active_building",
+        "reservations",
+        ["building_id", "end_at"],
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
         "ix_reservations_active_end",

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, false
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nextbay.enums import NotificationKind
@@ -13,6 +13,8 @@ class Notification(IntervalColumns, Base):
     __table_args__ = (
         create_building_foreign_key("user_id", "memberships.user_id"),
         Index(None, "user_id", "needs_dismissal", "id"),
+        # Announcements, which are most rows, have no actor.
+        Index(None, "actor_id", postgresql_where=text("actor_id IS NOT NULL")),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -24,7 +26,7 @@ class Notification(IntervalColumns, Base):
     space_label: Mapped[str | None]
     # A reference instead of a name, so that no row names a deleted account.
     actor_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("memberships.user_id", ondelete="SET NULL"), index=True
+        ForeignKey("memberships.user_id", ondelete="SET NULL")
     )
     is_read: Mapped[bool] = mapped_column(server_default=false())
     needs_dismissal: Mapped[bool]

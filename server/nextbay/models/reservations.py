@@ -38,4 +38,10 @@ class Reservation(IntervalColumns, Base):
 
 IS_ACTIVE_RESERVATION = Reservation.status == inline_enum(ReservationStatus.ACTIVE)
 
+Index(
+    "ix_reservations_active_building",
+    Reservation.building_id,
+    Reservation.end_at,
+    postgresql_where=IS_ACTIVE_RESERVATION,
+)
 Index("ix_reservations_active_end", Reservation.end_at, postgresql_where=IS_ACTIVE_RESERVATION)

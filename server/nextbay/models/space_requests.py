@@ -27,3 +27,4 @@ class SpaceRequest(IntervalColumns, Base):
 IS_OPEN_REQUEST = SpaceRequest.status == inline_enum(SpaceRequestStatus.OPEN)
 
 Index("ix_space_requests_open", SpaceRequest.building_id, postgresql_where=IS_OPEN_REQUEST)
+Index("ix_space_requests_open_end", SpaceRequest.end_at, postgresql_where=IS_OPEN_REQUEST)
