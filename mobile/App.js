@@ -13,6 +13,7 @@ import { ServicesContext } from './context/ServicesContext';
 import RootNavigator from './navigation/RootNavigator';
 import { watchInviteLinks } from './services/inviteLinks';
 import { deletePersistedQueries } from './services/queryCache';
+import { restoreClockOffset } from './stores/clockStore';
 import { removeSheetAndDialog } from './stores/overlayStore';
 import { useSessionStore } from './stores/sessionStore';
 import { darkTheme, lightTheme } from './theme';
@@ -34,6 +35,7 @@ export default function App({ services }) {
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
+    restoreClockOffset();
     services.session.restoreSession();
   }, [services]);
 

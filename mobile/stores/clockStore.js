@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { MINUTE_MS } from '../utils/timeSteps';
 
 /** Smaller differences are network latency, not a wrong phone clock. */
 const OFFSET_TOLERANCE_MS = 2_000;
+const OFFSET_STORAGE_KEY = 'nextbay.clockOffsetMs';
 
 function truncateToMinute(time) {
   return time - (time % MINUTE_MS);
@@ -18,9 +20,19 @@ export function getServerTime() {
 
 export function setServerTime(serverTime) {
   if (Math.abs(serverTime - getServerTime()) > OFFSET_TOLERANCE_MS) {
-    useClockStore.setState({ offsetMs: serverTime - Date.now() });
+    const offsetMs = serverTime - Date.now();
+    useClockStore.setState({ offsetMs });
+    AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
   }
   useClockStore.setState({ now: truncateToMinute(serverTime) });
+}
+
+/** Loads the last known offset, which corrects the phone's clock until the server answers. */
+export async function restoreClockOffset() {
+  const storedOffset = await AsyncStorage.getItem(OFFSET_STORAGE_KEY);
+  if (storedOffset === null) return;
+  const offsetMs = Number(storedOffset);
+  useClockStore.setState({ offsetMs, now: truncateToMinute(Date.now() + offsetMs) });
 }
 
 /** Advances `now` at each full minute. Returns the function that stops the timer. */
