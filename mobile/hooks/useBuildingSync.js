@@ -16,8 +16,9 @@ export function useBuildingSync() {
   useEffect(() => {
     if (!account) return;
     const storedBuilding = useBuildingStore.getState().building;
-    if (storedBuilding && storedBuilding.id !== account.building?.id) {
-      removeSheetAndDialog();
+    const hasMembershipChanged = storedBuilding?.id !== account.building?.id;
+    if (hasMembershipChanged) removeSheetAndDialog();
+    if (hasMembershipChanged && storedBuilding) {
       clearBuilding();
       queryClient.removeQueries({ queryKey: BUILDING_QUERY_KEY });
       localNotifications.clearNotifications();

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import Dialog from '../components/Dialog';
 import { useServices } from '../context/ServicesContext';
+import { useAccountQuery } from '../hooks/account';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { setPendingInviteCode, useBuilding, useBuildingStore } from '../stores/buildingStore';
 import { openDialog, removeSheetAndDialog, showSnackbar } from '../stores/overlayStore';
@@ -18,22 +19,30 @@ export function useNewBuildingRedirect() {
   }, [id, navigation]);
 }
 
-/** Answers an invitation link that reaches a user who has a building. */
+function answerInvitation(pendingInviteCode, { name, inviteCode }) {
+  setPendingInviteCode(null);
+  if (pendingInviteCode === inviteCode) {
+    showSnackbar(`You're a member of ${name}`);
+  } else {
+    const message = `To join another building, leave ${name} in the Building tab and open the invitation again.`;
+    openDialog(<Dialog title="You already have a building" message={message} dismissLabel="OK" />);
+  }
+}
+
+/**
+ * Answers an invitation link that reaches a user who has a building. The cached membership can
+ * have ended, so it is refetched first. If it has, the code is left for Start.
+ */
 export function useMemberInviteLinks() {
-  const { name, inviteCode } = useBuilding();
+  const { refetch: refetchAccount } = useAccountQuery({ refetchOnMount: false });
   const pendingInviteCode = useBuildingStore((state) => state.pendingInviteCode);
   useEffect(() => {
     if (!pendingInviteCode) return;
-    setPendingInviteCode(null);
-    if (pendingInviteCode === inviteCode) {
-      showSnackbar(`You're a member of ${name}`);
-    } else {
-      const message = `To join another building, leave ${name} in the Building tab and open the invitation again.`;
-      openDialog(
-        <Dialog title="You already have a building" message={message} dismissLabel="OK" />,
-      );
-    }
-  }, [inviteCode, name, pendingInviteCode]);
+    refetchAccount().then(({ data: account }) => {
+      const isStillPending = useBuildingStore.getState().pendingInviteCode === pendingInviteCode;
+      if (isStillPending && account.building) answerInvitation(pendingInviteCode, account.building);
+    });
+  }, [pendingInviteCode, refetchAccount]);
 }
 
 /** Opens the subject of each local notification that the user taps. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useBuildingStore } from '../../stores/buildingStore';
 import { useClockStore } from '../../stores/clockStore';
 import { openSheet, showSnackbar } from '../../stores/overlayStore';
 import { getErrorMessage } from '../../utils/errorMessages';
@@ -19,6 +20,8 @@ export function useReserveTarget(target, refetchWindows) {
     if (!target) return;
     navigation.setParams({ reserveTarget: undefined });
     refetchWindows().then(({ data: windows, error }) => {
+      // The user can move on, or lose access to the building, during the refetch.
+      if (!useBuildingStore.getState().building || !navigation.isFocused()) return;
       const window = windows?.find(({ id }) => id === target.windowId);
       if (window && getFreeIntervals(window, useClockStore.getState().now).length > 0) {
         openSheet(<ReserveSheet initialWindow={window} initialPeriod={target.period} />);
