@@ -25,7 +25,8 @@ const DISMISS_VELOCITY = 800;
 
 /**
  * The frame of a sheet that was passed to openSheet. `children` scroll, and `footer` stays within
- * thumb reach. With `hasUnsavedInput`, dismissing asks first.
+ * thumb reach. With `hasUnsavedInput`, dismissing asks first. While `isSubmitting` it cannot be
+ * dismissed, because it is the only place where a failure shows.
  */
 export default function BottomSheet({
   leading,
@@ -33,6 +34,7 @@ export default function BottomSheet({
   subtitle,
   footer,
   hasUnsavedInput = false,
+  isSubmitting = false,
   children,
 }) {
   const { colors } = useTheme();
@@ -43,6 +45,7 @@ export default function BottomSheet({
   const [dragOffset] = useState(() => new Animated.Value(0));
 
   function dismissSheet() {
+    if (isSubmitting || isClosing) return;
     if (hasUnsavedInput) openDialog(<DiscardDialog onDiscard={closeSheet} />);
     else closeSheet();
   }
@@ -55,7 +58,7 @@ export default function BottomSheet({
     .onEnd(({ translationY, velocityY }) => {
       const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
       if (isDismissal) dismissSheet();
-      if (!isDismissal || hasUnsavedInput)
+      if (!isDismissal || hasUnsavedInput || isSubmitting)
         Animated.spring(dragOffset, { toValue: 0, bounciness: 0, useNativeDriver: true }).start();
     });
 

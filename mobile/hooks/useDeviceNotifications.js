@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { getDeviceId } from '../services/deviceId';
+import { scheduleReminders } from '../services/reminders';
 import { useBuilding } from '../stores/buildingStore';
-import { getServerTime, useClockStore } from '../stores/clockStore';
+import { useClockStore } from '../stores/clockStore';
 import { useIsOffline } from '../stores/connectionStore';
-import { buildReminders } from '../utils/notificationText';
 import { useNotificationPermissionQuery } from './notifications';
 import { useReservationsQuery } from './reservations';
 
@@ -36,13 +36,11 @@ export function useReservationReminders() {
   const reservations = useReservationsQuery().data;
   const isPermitted = useNotificationPermissionQuery().data === 'granted';
   const { timeZone } = useBuilding();
+  // Reminders fire by the phone's clock, so a new offset reschedules them.
   const offsetMs = useClockStore((state) => state.offsetMs);
 
   useEffect(() => {
     if (!reservations || !isPermitted) return;
-    const reminders = buildReminders(reservations, { now: getServerTime(), timeZone });
-    localNotifications.replaceReminders(
-      reminders.map((reminder) => ({ ...reminder, fireAt: reminder.fireAt - offsetMs })),
-    );
+    scheduleReminders(localNotifications, reservations, timeZone);
   }, [reservations, isPermitted, timeZone, offsetMs, localNotifications]);
 }

@@ -88,6 +88,7 @@ export default function ReserveSheet({ initialWindow, initialPeriod = {} }) {
       leading={<SpaceBadge label={space.label} />}
       title={`Reserve ${space.label}`}
       subtitle={formatNeighbourLine(owner)}
+      isSubmitting={isSubmitted}
       footer={footer}
     >
       {space.note && <InfoLine text={space.note} />}

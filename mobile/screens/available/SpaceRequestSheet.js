@@ -30,6 +30,7 @@ export default function SpaceRequestSheet() {
       leading={<Avatar icon="hand-left-outline" size={54} />}
       title="Ask for a space"
       subtitle="We'll tell you as soon as one is free"
+      isSubmitting={createRequest.isPending}
       footer={
         <SubmitButton
           label="Ask neighbours"

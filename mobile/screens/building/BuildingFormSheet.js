@@ -20,6 +20,7 @@ export default function BuildingFormSheet({ building }) {
     <BottomSheet
       title="Edit building"
       hasUnsavedInput={form.isDirty}
+      isSubmitting={form.submitProps.isLoading}
       footer={<SubmitButton label="Save" {...form.submitProps} />}
     >
       <BuildingFields form={form} />

@@ -50,6 +50,7 @@ export default function ChangeTimeSheet({ space }) {
       leading={<SpaceBadge label={space.label} />}
       title="Change time"
       subtitle={`${space.label} is shared until ${formatTime(currentEndAt, clock)}`}
+      isSubmitting={submitProps.isLoading}
       footer={
         <SubmitButton
           label={`Share until ${newEnd}`}

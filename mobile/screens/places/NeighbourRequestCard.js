@@ -8,7 +8,7 @@ import Summary from '../../components/Summary';
 import WriteButton from '../../components/WriteButton';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { openDialog, openSheet } from '../../stores/overlayStore';
-import { canShareSpace } from '../../utils/shareOptions';
+import { canShareSpace, selectSharePeriod } from '../../utils/shareOptions';
 import { formatNeighbourLine } from '../../utils/text';
 import { formatPeriodTitle } from '../../utils/timeFormat';
 import { parsePeriod } from '../../utils/timeSteps';
@@ -25,8 +25,11 @@ function NeighbourRequestCard({ request, spaces }) {
   function offerSpace() {
     const shareableSpaces = spaces.filter(canShareSpace);
     if (shareableSpaces.length > 0) {
+      // The shortest request is shorter than the shortest window.
+      const { minEndAt } = selectSharePeriod(shareableSpaces[0], period, clock);
+      const offeredPeriod = { ...period, endAt: Math.max(period.endAt, minEndAt) };
       openSheet(
-        <ShareSheet spaces={shareableSpaces} initialPeriod={period} requester={requester} />,
+        <ShareSheet spaces={shareableSpaces} initialPeriod={offeredPeriod} requester={requester} />,
       );
     } else {
       const message =

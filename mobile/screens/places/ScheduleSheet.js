@@ -68,7 +68,8 @@ export default function ScheduleSheet({ space }) {
       leading={<SpaceBadge label={space.label} />}
       title="Weekly schedule"
       subtitle={hasWeekdays ? formatSchedule(schedule) : 'Choose at least one day'}
-      hasUnsavedInput={schedule !== initialSchedule}
+      hasUnsavedInput={formatSchedule(schedule) !== formatSchedule(initialSchedule)}
+      isSubmitting={submitProps.isLoading}
       footer={<SubmitButton label="Save schedule" isDisabled={!hasWeekdays} {...submitProps} />}
     >
       <Section title="On which days are you away?">

@@ -69,6 +69,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
           ? `Asked for by ${formatNeighbour(requester)}`
           : 'Neighbours can reserve it meanwhile'
       }
+      isSubmitting={submitProps.isLoading}
       footer={
         <SubmitButton label={`Share ${formatRemainingPeriod(selection, clock)}`} {...submitProps} />
       }

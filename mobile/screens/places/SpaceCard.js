@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
+import Dialog from '../../components/Dialog';
 import InfoLine from '../../components/InfoLine';
 import OfflineHint from '../../components/OfflineHint';
 import SpaceSummary from '../../components/SpaceSummary';
@@ -13,6 +14,7 @@ import WriteButton from '../../components/WriteButton';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { openDialog, openSheet } from '../../stores/overlayStore';
 import { RADII } from '../../theme';
+import { getMessageForCode } from '../../utils/errorMessages';
 import { formatSchedule } from '../../utils/schedule';
 import { canShareSpace } from '../../utils/shareOptions';
 import { describeSpaceState } from '../../utils/spaceState';
@@ -25,7 +27,17 @@ function SpaceCard({ space, isLinked = false }) {
   const navigation = useNavigation();
   const { title, detail, color } = describeSpaceState(space, useBuildingClock());
   const { window, recurrenceRule } = space;
-  const canShare = canShareSpace(space) && space.state !== 'shared';
+  const isNextDayScheduled = space.state === 'scheduled' && window.occurrenceDate !== null;
+
+  function shareSpace() {
+    if (canShareSpace(space)) {
+      openSheet(<ShareSheet spaces={[space]} />);
+    } else {
+      const message = getMessageForCode('occurrence_reserved');
+      openDialog(<Dialog title="Already reserved" message={message} dismissLabel="OK" />);
+    }
+  }
+
   const summary = (
     <SpaceSummary
       hasChevron={isLinked}
@@ -68,11 +80,11 @@ function SpaceCard({ space, isLinked = false }) {
           />
         </ButtonRow>
       )}
-      {canShare && (
+      {(!window || isNextDayScheduled) && (
         <WriteButton
           label="Share now"
           aria-label={`Share now, ${space.label}`}
-          onPress={() => openSheet(<ShareSheet spaces={[space]} />)}
+          onPress={shareSpace}
         />
       )}
       <OfflineHint />

@@ -25,6 +25,7 @@ export default function SpaceFormSheet({ space }) {
     <BottomSheet
       title={space ? 'Edit space' : 'Add space'}
       hasUnsavedInput={form.isDirty}
+      isSubmitting={form.submitProps.isLoading}
       footer={<SubmitButton label="Save" {...form.submitProps} />}
     >
       <TextField

@@ -24,7 +24,8 @@ export default function NotificationSettingsSection({ user }) {
   const values = { ...user, ...pendingValues };
 
   function setToggle(name, isOn) {
-    updateUser.mutate({ ...pendingValues, [name]: isOn }, { onError: reportFailure });
+    // The callbacks of `mutate` would be dropped when the user leaves the screen.
+    updateUser.mutateAsync({ ...pendingValues, [name]: isOn }).catch(reportFailure);
   }
 
   return (

@@ -21,6 +21,7 @@ export default function ProfileFormSheet({ user }) {
       title="Edit profile"
       subtitle="This is all that your neighbours see"
       hasUnsavedInput={form.isDirty}
+      isSubmitting={form.submitProps.isLoading}
       footer={<SubmitButton label="Save" {...form.submitProps} />}
     >
       <ProfileFields form={form} />

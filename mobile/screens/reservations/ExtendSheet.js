@@ -39,6 +39,7 @@ export default function ExtendSheet({ initialReservation }) {
       leading={<SpaceBadge label={space.label} />}
       title={`Extend ${space.label}`}
       subtitle={`Yours until ${formatTime(currentEndAt, clock)}`}
+      isSubmitting={updateReservation.isPending}
       footer={
         <SubmitButton
           label={`Keep until ${newEnd}`}

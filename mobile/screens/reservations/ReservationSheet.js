@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import BottomSheet from '../../components/BottomSheet';
 import BuildingTimeNote from '../../components/BuildingTimeNote';
 import InfoLine from '../../components/InfoLine';
@@ -5,9 +7,10 @@ import OfflineHint from '../../components/OfflineHint';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import SpaceBadge from '../../components/SpaceBadge';
+import { useReservationsQuery } from '../../hooks/reservations';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useIsOffline } from '../../stores/connectionStore';
-import { openDialog, openSheet } from '../../stores/overlayStore';
+import { closeSheet, openDialog, openSheet } from '../../stores/overlayStore';
 import { formatNeighbour } from '../../utils/text';
 import { formatPeriodTitle } from '../../utils/timeFormat';
 import { parsePeriod } from '../../utils/timeSteps';
@@ -15,12 +18,22 @@ import CancelReservationDialog from './CancelReservationDialog';
 import ExtendSheet from './ExtendSheet';
 import { useAddToCalendar } from './useAddToCalendar';
 
-/** The details and actions of an upcoming reservation. */
-export default function ReservationSheet({ reservation }) {
+/** The details and actions of an upcoming reservation. It closes once that is no longer active. */
+export default function ReservationSheet({ initialReservation }) {
+  const liveReservation = useReservationsQuery().data?.find(
+    ({ id }) => id === initialReservation.id,
+  );
+  const reservation = liveReservation ?? initialReservation;
   const clock = useBuildingClock();
   const isOffline = useIsOffline();
   const addToCalendar = useAddToCalendar(reservation);
   const { space, owner } = reservation;
+  const isActive = liveReservation?.status === 'active';
+
+  useEffect(() => {
+    if (!isActive) closeSheet();
+  }, [isActive]);
+
   return (
     <BottomSheet
       leading={<SpaceBadge label={space.label} />}

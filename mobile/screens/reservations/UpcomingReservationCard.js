@@ -16,7 +16,7 @@ function UpcomingReservationCard({ reservation }) {
   return (
     <Card
       label={`${space.label}, ${title}, from ${formatNeighbour(owner)}`}
-      onPress={() => openSheet(<ReservationSheet reservation={reservation} />)}
+      onPress={() => openSheet(<ReservationSheet initialReservation={reservation} />)}
     >
       <SpaceSummary
         hasChevron
