@@ -15,6 +15,7 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Berlin',
     locale: 'en-GB',
+    contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },

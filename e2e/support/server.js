@@ -43,7 +43,18 @@ class TestServer {
 
   /** Sets the server's clock, which stands still between calls. The app follows it. */
   setTime(localTime) {
-    return this.sendRequest('PUT', '/dev/clock', { now: parseLocalTime(localTime) });
+    this.now = new Date(parseLocalTime(localTime));
+    return this.sendRequest('PUT', '/dev/clock', { now: this.now });
+  }
+
+  clearRateLimits() {
+    return this.sendRequest('DELETE', '/dev/rate-limits');
+  }
+
+  /** Runs SQL for the building's spaces as `user`, under the role nextbay_member. */
+  selectSpaceLabels(user, building) {
+    const query = new URLSearchParams({ user_id: user.id, building_id: building.id });
+    return this.sendRequest('GET', `/dev/space-labels?${query}`);
   }
 
   listMail(recipient) {

@@ -13,4 +13,9 @@ function parseLocalTime(text) {
   return DateTime.fromISO(expandLocalTime(text), { zone: TIME_ZONE }).toISO();
 }
 
-module.exports = { TIME_ZONE, expandLocalTime, parseLocalTime };
+/** Formats milliseconds since the epoch as "17:00" in the building's time zone. */
+function formatLocalTime(time) {
+  return DateTime.fromMillis(time, { zone: TIME_ZONE }).toFormat('HH:mm');
+}
+
+module.exports = { TIME_ZONE, expandLocalTime, formatLocalTime, parseLocalTime };

@@ -9,16 +9,20 @@ import socket
 import sys
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 import uvicorn
 from fastapi import APIRouter, Body
 from fastapi.staticfiles import StaticFiles
+from sqlalchemy import delete, text
 
 from dev.clock import SettableClock
 from dev.databases import create_temporary_database
 from dev.mailers import RecordingMailer
 from dev.main import create_dev_app
 from nextbay.clock import get_system_time
+from nextbay.models import RateLimitCounter
+from nextbay.routers.dependencies import App
 from nextbay.worker import create_scheduler
 
 clock = SettableClock(get_system_time())
@@ -38,6 +42,26 @@ async def list_mail(recipient: str) -> list[dict[str, str]]:
         for message in mailer.messages
         if message["To"] == recipient
     ]
+
+
+@router.delete("/rate-limits", status_code=204)
+async def clear_rate_limits(app: App) -> None:
+    """All tests share one client address and one hour, so their attempts would add up."""
+    async with app.database.begin_privileged_session() as session:
+        await session.execute(delete(RateLimitCounter))
+
+
+@router.get("/space-labels")
+async def select_space_labels(app: App, user_id: UUID, building_id: UUID) -> list[str]:
+    """Query a building's spaces under the member role, with none of the API's own checks."""
+    async with app.database.begin_member_session() as session:
+        await session.execute(
+            text("SELECT set_config('nextbay.user_id', :user_id, true)"), {"user_id": str(user_id)}
+        )
+        labels = await session.scalars(
+            text("SELECT label FROM spaces WHERE building_id = :id"), {"id": building_id}
+        )
+        return list(labels)
 
 
 async def serve_app(database_url: str, bundle_directory: str) -> None:
