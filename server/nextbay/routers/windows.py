@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from nextbay.enums import WindowStatus
-from nextbay.routers.dependencies import PathId, ReadContext, WriteContext
+from nextbay.routers.dependencies import App, Claims, PathId, WriteContext
 from nextbay.schemas.reservations import ReservationConfirmation
 from nextbay.schemas.windows import AvailableWindow, WindowCreate, WindowOutput, WindowUpdate
 from nextbay.services import availability, windows
@@ -11,17 +11,18 @@ from nextbay.services import availability, windows
 router = APIRouter(prefix="/windows", tags=["windows"])
 
 
-@router.get("")
+@router.get("", response_model=list[AvailableWindow])
 async def list_windows(
-    context: ReadContext,
+    app: App,
+    claims: Claims,
     is_open: Annotated[bool, Query(alias="open")] = False,
     is_scheduled: Annotated[bool, Query(alias="scheduled")] = False,
-) -> list[AvailableWindow]:
+) -> list[availability.WindowFields]:
     """List neighbours' windows that have free time. Both flags, or neither, list both kinds."""
     status_filter = None
     if is_open != is_scheduled:
         status_filter = WindowStatus.OPEN if is_open else WindowStatus.SCHEDULED
-    return await availability.list_available_windows(context, status_filter)
+    return await availability.poll_available_windows(app, claims, status_filter)
 
 
 @router.post("", status_code=201)

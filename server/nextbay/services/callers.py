@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import text
+from sqlalchemy import column, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nextbay.enums import MembershipRole
@@ -15,9 +15,9 @@ from nextbay.tokens import TokenClaims
 
 # `nextbay.user_id` is the transaction-local setting that the row-level security policies read.
 IDENTIFY_CALLER = text(
-    "SELECT building_id, role, time_zone, set_config('nextbay.user_id', user_id::text, true)"
-    " FROM find_caller(:auth_session_id)"
-)
+    "SELECT set_config('nextbay.user_id', user_id::text, true)::uuid AS user_id,"
+    " building_id, role, time_zone FROM find_caller(:auth_session_id)"
+).columns(column("user_id"), column("building_id"), column("role"), column("time_zone"))
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,7 @@ class Caller:
 
     def require_member(self) -> MemberContext:
         if self.member is None:
-            raise ApiError(ErrorCode.MEMBERSHIP_REQUIRED, f"user_id={self.user_id} has no building")
+            raise create_membership_error(self.user_id)
         return self.member
 
 
@@ -41,7 +41,7 @@ async def identify_caller(session: AsyncSession, claims: TokenClaims, now: datet
     result = await session.execute(IDENTIFY_CALLER, {"auth_session_id": claims.auth_session_id})
     row = result.one_or_none()
     if row is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, "the token's auth session is revoked")
+        raise create_revoked_error()
     member = None
     if row.building_id:
         member = MemberContext(
@@ -53,3 +53,11 @@ async def identify_caller(session: AsyncSession, claims: TokenClaims, now: datet
             role=MembershipRole(row.role),
         )
     return Caller(session, claims.user_id, now, member)
+
+
+def create_revoked_error() -> ApiError:
+    return ApiError(ErrorCode.INVALID_TOKEN, "the token's auth session is revoked")
+
+
+def create_membership_error(user_id: UUID) -> ApiError:
+    return ApiError(ErrorCode.MEMBERSHIP_REQUIRED, f"user_id={user_id} has no building")

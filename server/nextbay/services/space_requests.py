@@ -9,11 +9,10 @@ from nextbay import limits
 from nextbay.enums import SpaceRequestStatus
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.models import IS_OPEN_REQUEST, Membership, Reservation, SpaceRequest
-from nextbay.scheduling.intervals import Interval, is_period_covered
+from nextbay.scheduling.intervals import is_period_covered
 from nextbay.scheduling.periods import resolve_reservation_interval
 from nextbay.schemas.space_requests import OpenSpaceRequest, SpaceRequestCreate, SpaceRequestOutput
-from nextbay.schemas.windows import AvailableWindow
-from nextbay.services.availability import list_available_windows
+from nextbay.services.availability import WindowFields, list_available_windows
 from nextbay.services.client_ids import insert_with_client_id
 from nextbay.services.context import MemberContext, create_forbidden_error
 from nextbay.services.notifier import notify_space_requested
@@ -96,10 +95,10 @@ async def list_own_open_requests(context: MemberContext) -> Sequence[SpaceReques
 
 
 def find_matching_window_id(
-    context: MemberContext, request: SpaceRequest, windows: list[AvailableWindow]
+    context: MemberContext, request: SpaceRequest, windows: list[WindowFields]
 ) -> UUID | None:
     for window in windows:
-        free_intervals = [Interval(item.start_at, item.end_at) for item in window.free_intervals]
-        if is_period_covered(request.interval, free_intervals, context.now):
-            return window.id
+        if is_period_covered(request.interval, window["free_intervals"], context.now):
+            window_id: UUID = window["id"]
+            return window_id
     return None
