@@ -26,7 +26,7 @@ from nextbay.services.auth import AUTH_SESSION_LIFETIME
 from nextbay.services.building_state import advance_building_state
 from nextbay.services.context import BuildingContext
 from nextbay.services.joining import JOIN_ATTEMPT_PERIOD, JOIN_LOCK_DURATION
-from nextbay.services.notifications import IS_NOTIFICATION_CURRENT
+from nextbay.services.notifications import build_current_filter
 
 IS_RESERVATION_EXPIRED = Reservation.end_at <= bindparam("cutoff")
 # Deleting a window deletes its reservations, and a voided one can end after a shortened window.
@@ -34,9 +34,7 @@ IS_WINDOW_EXPIRED = (ShareWindow.end_at <= bindparam("cutoff")) & ~exists().wher
     Reservation.window_id == ShareWindow.id
 )
 IS_REQUEST_EXPIRED = SpaceRequest.end_at <= bindparam("cutoff")
-IS_NOTIFICATION_EXPIRED = (
-    Notification.created_at <= bindparam("cutoff")
-) | ~IS_NOTIFICATION_CURRENT
+IS_NOTIFICATION_EXPIRED = Notification.created_at <= bindparam("cutoff")
 IS_SPACE_UNREFERENCED = Space.deleted_at.is_not(None) & ~exists().where(
     ShareWindow.space_id == Space.id
 )
@@ -45,8 +43,23 @@ SELECT_PURGEABLE_BUILDING_IDS = union(
     select(Reservation.building_id).where(IS_RESERVATION_EXPIRED),
     select(ShareWindow.building_id).where(IS_WINDOW_EXPIRED),
     select(SpaceRequest.building_id).where(IS_REQUEST_EXPIRED),
-    select(Notification.building_id).where(IS_NOTIFICATION_EXPIRED),
+    select(Notification.building_id).where(
+        IS_NOTIFICATION_EXPIRED | ~build_current_filter(Notification.building_id)
+    ),
     select(Space.building_id).where(IS_SPACE_UNREFERENCED),
+)
+
+SPACE_IDS = select(Space.id).where(Space.building_id == bindparam("building_id"))
+USER_IDS = select(Membership.user_id).where(Membership.building_id == bindparam("building_id"))
+PURGE_BUILDING_STATEMENTS = (
+    delete(Reservation).where(Reservation.space_id.in_(SPACE_IDS), IS_RESERVATION_EXPIRED),
+    delete(ShareWindow).where(ShareWindow.space_id.in_(SPACE_IDS), IS_WINDOW_EXPIRED),
+    delete(SpaceRequest).where(SpaceRequest.user_id.in_(USER_IDS), IS_REQUEST_EXPIRED),
+    delete(Notification).where(
+        Notification.user_id.in_(USER_IDS),
+        IS_NOTIFICATION_EXPIRED | ~build_current_filter(bindparam("building_id")),
+    ),
+    delete(Space).where(Space.building_id == bindparam("building_id"), IS_SPACE_UNREFERENCED),
 )
 
 
@@ -57,18 +70,12 @@ async def list_purgeable_building_ids(session: PrivilegedSession, now: datetime)
 
 async def purge_building_history(context: BuildingContext) -> None:
     await advance_building_state(context)
-    space_ids = select(Space.id).where(Space.building_id == context.building_id)
-    user_ids = select(Membership.user_id).where(Membership.building_id == context.building_id)
-    for statement in (
-        delete(Reservation).where(Reservation.space_id.in_(space_ids), IS_RESERVATION_EXPIRED),
-        delete(ShareWindow).where(ShareWindow.space_id.in_(space_ids), IS_WINDOW_EXPIRED),
-        delete(SpaceRequest).where(SpaceRequest.user_id.in_(user_ids), IS_REQUEST_EXPIRED),
-        delete(Notification).where(Notification.user_id.in_(user_ids), IS_NOTIFICATION_EXPIRED),
-        delete(Space).where(Space.building_id == context.building_id, IS_SPACE_UNREFERENCED),
-    ):
+    cutoff = context.now - HISTORY_RETENTION
+    for statement in PURGE_BUILDING_STATEMENTS:
         await context.session.execute(
-            statement.execution_options(synchronize_session=False),
-            {"now": context.now, "cutoff": context.now - HISTORY_RETENTION},
+            statement,
+            {"building_id": context.building_id, "now": context.now, "cutoff": cutoff},
+            execution_options={"synchronize_session": False},
         )
 
 
