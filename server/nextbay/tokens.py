@@ -3,6 +3,7 @@
 import hmac
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from nextbay.schemas.auth import TokenPair
 
 ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -24,6 +26,8 @@ class TokenClaims:
 class TokenSigner:
     def __init__(self, secret: str) -> None:
         self._secret = secret
+        # The result depends on the token alone. Expiry and revocation are checked on each request.
+        self._decode_token = lru_cache(TOKEN_CACHE_SIZE)(self._decode_uncached_token)
 
     def issue_tokens(self, claims: TokenClaims, now: datetime) -> TokenPair:
         """The refresh token has no `exp` claim: it is valid as long as its AuthSession row."""
@@ -48,7 +52,7 @@ class TokenSigner:
         """Return a keyed hash, for values that are compared but never stored in clear text."""
         return hmac.digest(self._secret.encode(), "\n".join(parts).encode(), "sha256").hex()
 
-    def _decode_token(self, token: str, *, expected_type: str) -> dict[str, Any]:
+    def _decode_uncached_token(self, token: str, *, expected_type: str) -> dict[str, Any]:
         try:
             # PyJWT would compare `exp` with the system time instead of the injected clock.
             payload = jwt.decode(token, self._secret, [ALGORITHM], options={"verify_exp": False})

@@ -56,11 +56,11 @@ async def regenerate_invite_code(context: MemberContext) -> BuildingOutput:
 
 
 async def list_members(context: MemberContext) -> list[MembershipOutput]:
-    rows = await context.session.execute(
+    result = await context.session.execute(
         select(Membership.__table__).where(Membership.building_id == context.building_id)
     )
     return sorted(
-        (MembershipOutput.model_validate(row) for row in rows),
+        (MembershipOutput.model_validate(row) for row in result.mappings()),
         key=lambda member: (
             build_natural_sort_key(member.apartment),
             member.display_name.casefold(),
