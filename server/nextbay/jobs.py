@@ -1,7 +1,8 @@
 """The worker's jobs. Each one is safe to interrupt, repeat or run in two workers at once."""
 
 import logging
-from collections.abc import Awaitable, Callable, Iterable
+from collections.abc import Awaitable, Callable, Iterable, Iterator
+from contextlib import contextmanager
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -26,8 +27,14 @@ async def advance_due_buildings(database: Database, clock: Clock) -> None:
 async def purge_old_rows(database: Database, clock: Clock) -> None:
     async with database.begin_privileged_session() as session:
         building_ids = await retention.list_purgeable_building_ids(session, clock())
+        batches = await retention.list_notification_batches(session, clock())
         await retention.purge_expired_account_rows(session, clock())
     await update_buildings(database, clock, building_ids, retention.purge_building_history)
+    for building_id, notification_ids in batches:
+        with log_failure("purge_notifications", building_id):
+            async with database.begin_privileged_session() as session:
+                await lock_building(session, building_id)
+                await retention.purge_notifications(session, notification_ids, clock())
 
 
 async def update_buildings(
@@ -38,12 +45,19 @@ async def update_buildings(
 ) -> None:
     """Update each building in its own transaction, so that one failure stops no other."""
     for building_id in building_ids:
-        try:
+        with log_failure(update_building.__name__, building_id):
             async with database.begin_privileged_session() as session:
                 await lock_building(session, building_id)
                 if building := await session.get(Building, building_id):
                     time_zone = ZoneInfo(building.time_zone)
                     await update_building(BuildingContext(session, building_id, time_zone, clock()))
                     await publish_building_event(session, building_id)
-        except Exception:
-            logger.exception("%s failed for building_id=%s", update_building.__name__, building_id)
+
+
+@contextmanager
+def log_failure(step_name: str, building_id: UUID) -> Iterator[None]:
+    """Log and suppress an exception, so that the job goes on with the other buildings."""
+    try:
+        yield
+    except Exception:
+        logger.exception("%s failed for building_id=%s", step_name, building_id)

@@ -1,17 +1,6 @@
 """A recipient's notifications: list, mark as read and dismiss."""
 
-from uuid import UUID
-
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    bindparam,
-    case,
-    exists,
-    select,
-    true,
-    update,
-)
+from sqlalchemy import bindparam, case, exists, select, true, update
 
 from nextbay.enums import NotificationKind
 from nextbay.models import (
@@ -29,32 +18,22 @@ from nextbay.services.reservation_queries import build_neighbour
 
 MAX_LISTED_NOTIFICATIONS = 100
 
-
-def build_current_filter(building_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """An announcement is obsolete once its window or request is over. Other kinds stay as history.
-
-    With a constant `building_id`, PostgreSQL reads the subjects once instead of once per row.
-    """
-    is_window_current = exists().where(
-        ShareWindow.id == Notification.subject_id,
-        ShareWindow.building_id == building_id,
-        ShareWindow.end_at > bindparam("now"),
-        IS_LIVE_WINDOW,
-    )
-    is_request_current = exists().where(
-        SpaceRequest.id == Notification.subject_id,
-        SpaceRequest.building_id == building_id,
-        SpaceRequest.end_at > bindparam("now"),
-        IS_OPEN_REQUEST,
-    )
-    is_match_current = is_window_current & (Notification.end_at > bindparam("now"))
-    return case(
-        (Notification.kind == NotificationKind.WINDOW_OPENED, is_window_current),
-        (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, is_match_current),
-        (Notification.kind == NotificationKind.SPACE_REQUESTED, is_request_current),
-        else_=true(),
-    )
-
+IS_WINDOW_CURRENT = exists().where(
+    ShareWindow.id == Notification.subject_id, IS_LIVE_WINDOW, ShareWindow.end_at > bindparam("now")
+)
+IS_REQUEST_CURRENT = exists().where(
+    SpaceRequest.id == Notification.subject_id,
+    IS_OPEN_REQUEST,
+    SpaceRequest.end_at > bindparam("now"),
+)
+IS_MATCH_CURRENT = IS_WINDOW_CURRENT & (Notification.end_at > bindparam("now"))
+# An announcement is obsolete once its window or request is over. Other kinds stay as history.
+IS_NOTIFICATION_CURRENT = case(
+    (Notification.kind == NotificationKind.WINDOW_OPENED, IS_WINDOW_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_MATCH_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUESTED, IS_REQUEST_CURRENT),
+    else_=true(),
+)
 
 # LIMIT forces a lookup by key. A plain join compares each notification with every member.
 ACTOR = (
@@ -66,9 +45,7 @@ ACTOR = (
 SELECT_NOTIFICATIONS = (
     select(Notification.__table__, ACTOR)
     .outerjoin_from(Notification, ACTOR, true())
-    .where(
-        Notification.user_id == bindparam("user_id"), build_current_filter(bindparam("building_id"))
-    )
+    .where(Notification.user_id == bindparam("user_id"), IS_NOTIFICATION_CURRENT)
     # Undismissed rows sort first, so that the limit never cuts one off.
     .order_by(Notification.needs_dismissal.desc(), Notification.id.desc())
     .limit(MAX_LISTED_NOTIFICATIONS)
@@ -77,8 +54,7 @@ SELECT_NOTIFICATIONS = (
 
 async def list_notifications(caller: Caller) -> list[NotificationOutput]:
     result = await caller.session.execute(
-        SELECT_NOTIFICATIONS,
-        {"user_id": caller.user_id, "building_id": caller.building_id, "now": caller.now},
+        SELECT_NOTIFICATIONS, {"user_id": caller.user_id, "now": caller.now}
     )
     notifications = [
         NotificationOutput(**row, actor=build_neighbour(row)) for row in result.mappings()

@@ -83,6 +83,18 @@ async def test_announcement_is_deleted_once_its_subject_is_over(
     assert {row["kind"] for row in rows} == expected
 
 
+async def test_announcements_beyond_one_batch_are_deleted_in_one_run(
+    neighbour, window, database, clock, count_rows, monkeypatch
+):
+    monkeypatch.setattr("nextbay.services.retention.NOTIFICATION_BATCH_SIZE", 1)
+    initial_count = await count_rows("notifications")
+    clock.set_time(parse_local_time("17:00"))
+
+    await purge_old_rows(database, clock)
+
+    assert (initial_count, await count_rows("notifications")) == (2, 0)
+
+
 @pytest.mark.parametrize(("start", "expected_count"), [("16:59", 1), ("17:00", 0)])
 async def test_deleted_space_is_purged_with_the_last_of_its_history(
     owner, space, window, database, clock, count_rows, start, expected_count
