@@ -17,9 +17,9 @@ from nextbay.errors import ApiError, ErrorCode
 from nextbay.event_hub import EventHub, Subscription
 from nextbay.routers.dependencies import App, ClientAddress
 from nextbay.schemas.auth import SocketAuthentication
+from nextbay.services.auth import authenticate_socket
 from nextbay.services.callers import identify_caller
 from nextbay.services.context import AppContext
-from nextbay.services.rate_limits import UNAUTHENTICATED_SOCKETS, count_attempt, release_attempt
 from nextbay.tokens import TokenClaims
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
@@ -35,23 +35,14 @@ async def stream_events(socket: WebSocket, app: App, client_address: ClientAddre
     # TimeoutError means that the client stopped reading. Returning drops its connection.
     with suppress(WebSocketDisconnect, TimeoutError):
         try:
-            claims = await authenticate_socket(socket, app, client_address)
+            claims = await authenticate_socket(
+                app, client_address, lambda: receive_access_token(socket)
+            )
             await serve_subscription(socket, app, claims)
         except ApiError as error:
             await close_socket(socket, error.code)
         except (DBAPIError, *CONNECTION_ERRORS):
             await close_socket(socket, ErrorCode.SERVICE_UNAVAILABLE)
-
-
-async def authenticate_socket(
-    socket: WebSocket, app: AppContext, client_address: str
-) -> TokenClaims:
-    async with app.database.begin_privileged_session() as session:
-        await count_attempt(session, app, UNAUTHENTICATED_SOCKETS, client_address)
-    claims = app.signer.verify_access_token(await receive_access_token(socket), app.clock())
-    async with app.database.begin_privileged_session() as session:
-        await release_attempt(session, app, UNAUTHENTICATED_SOCKETS, client_address)
-    return claims
 
 
 async def receive_access_token(socket: WebSocket) -> str:

@@ -23,6 +23,11 @@ class DatedInterval(NamedTuple):
     interval: Interval
 
 
+def get_earliest_occurrence_date(time_zone: ZoneInfo, now: datetime) -> date:
+    """Return yesterday's local date, because an overnight occurrence can still be in progress."""
+    return now.astimezone(time_zone).date() - ONE_DAY
+
+
 def convert_to_utc(local_start: datetime, local_end: datetime, time_zone: ZoneInfo) -> Interval:
     return Interval(
         local_start.replace(tzinfo=time_zone).astimezone(UTC),
@@ -56,9 +61,9 @@ class WeeklyPattern:
 
     def iterate_occurrences(self, now: datetime) -> Iterator[DatedInterval]:
         """Yield the occurrence in progress, if there is one, and all later ones, without end."""
-        yesterday = now.astimezone(self.time_zone).date() - ONE_DAY
+        earliest_date = get_earliest_occurrence_date(self.time_zone, now)
         for day_offset in count():
-            occurrence_date = yesterday + timedelta(days=day_offset)
+            occurrence_date = earliest_date + timedelta(days=day_offset)
             if interval := self.find_interval(occurrence_date, now):
                 yield DatedInterval(occurrence_date, interval)
 

@@ -1,8 +1,9 @@
-"""Sign-up, sign-in, token refresh and sign-out.
+"""Sign-up, sign-in, token refresh, sign-out and socket authentication.
 
 Password hashing runs between transactions, so that it holds no database connection.
 """
 
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -21,6 +22,7 @@ from nextbay.services.rate_limits import (
     FAILED_LOGINS_PER_ACCOUNT,
     FAILED_LOGINS_PER_ADDRESS,
     SIGNUPS_PER_ADDRESS,
+    UNAUTHENTICATED_SOCKETS,
     count_attempt,
     release_attempt,
 )
@@ -89,6 +91,18 @@ async def log_out(app: AppContext, refresh_token: str) -> None:
     async with app.database.begin_privileged_session() as session:
         await session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))
         await publish_user_event(session, claims.user_id)
+
+
+async def authenticate_socket(
+    app: AppContext, client_address: str, receive_access_token: Callable[[], Awaitable[str]]
+) -> TokenClaims:
+    """Count the socket as unauthenticated until it has sent a valid token."""
+    async with app.database.begin_privileged_session() as session:
+        await count_attempt(session, app, UNAUTHENTICATED_SOCKETS, client_address)
+    claims = app.signer.verify_access_token(await receive_access_token(), app.clock())
+    async with app.database.begin_privileged_session() as session:
+        await release_attempt(session, app, UNAUTHENTICATED_SOCKETS, client_address)
+    return claims
 
 
 def start_auth_session(session: PrivilegedSession, app: AppContext, user_id: UUID) -> TokenPair:

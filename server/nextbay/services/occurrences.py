@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from nextbay.models import RecurrenceRule, ShareWindow, Space
 from nextbay.scheduling.intervals import MAX_LEAD_TIME, trim_elapsed_time
-from nextbay.scheduling.recurrence import ONE_DAY, DatedInterval, WeeklyPattern
+from nextbay.scheduling.recurrence import DatedInterval, WeeklyPattern, get_earliest_occurrence_date
 from nextbay.services.context import BuildingContext
 from nextbay.services.window_lifecycle import add_window
 from nextbay.services.window_queries import find_live_window
@@ -44,9 +44,9 @@ def iterate_pending_occurrences(
 
 def add_skipped_date(context: BuildingContext, rule: RecurrenceRule, skipped_date: date) -> None:
     """Record `skipped_date`, and drop the dates whose occurrences are over."""
-    yesterday = context.now.astimezone(context.time_zone).date() - ONE_DAY
+    earliest_date = get_earliest_occurrence_date(context.time_zone, context.now)
     dates = {*rule.skipped_dates, skipped_date}
-    rule.skipped_dates = sorted(value for value in dates if value >= yesterday)
+    rule.skipped_dates = sorted(value for value in dates if value >= earliest_date)
 
 
 async def record_owner_return(context: BuildingContext, window: ShareWindow) -> None:

@@ -9,13 +9,13 @@ from nextbay import limits
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.models import Membership, RecurrenceRule, Space
 from nextbay.schemas.base import Neighbour
-from nextbay.schemas.fields import remove_separators
 from nextbay.schemas.reservations import SpaceReservation
 from nextbay.schemas.spaces import SpaceCreate, SpaceUpdate
 from nextbay.services.client_ids import insert_with_client_id
 from nextbay.services.context import BuildingContext, MemberContext, create_forbidden_error
 from nextbay.services.reservation_queries import list_space_history
-from nextbay.services.window_queries import find_live_window
+from nextbay.services.window_queries import create_live_window_error, find_live_window
+from nextbay.text import remove_separators
 
 
 async def get_owned_space(
@@ -61,9 +61,7 @@ async def delete_space(context: MemberContext, space_id: UUID) -> None:
     if space.deleted_at:
         return
     if window := await find_live_window(context, space_id):
-        raise ApiError(
-            ErrorCode.SPACE_HAS_WINDOW, f"space_id={space_id} has the live window_id={window.id}"
-        )
+        raise create_live_window_error(window)
     await archive_space(context, space)
 
 

@@ -46,3 +46,9 @@ async def load_free_intervals(context: BuildingContext, window: ShareWindow) -> 
 def require_live_window(window: ShareWindow) -> None:
     if not window.is_live:
         raise ApiError(ErrorCode.WINDOW_CLOSED, f"window_id={window.id} has status={window.status}")
+
+
+def create_live_window_error(window: ShareWindow) -> ApiError:
+    return ApiError(
+        ErrorCode.SPACE_HAS_WINDOW, f"space_id={window.space_id} has the live window_id={window.id}"
+    )

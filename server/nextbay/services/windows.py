@@ -14,6 +14,7 @@ from nextbay.services import occurrences, window_lifecycle
 from nextbay.services.context import MemberContext, create_forbidden_error
 from nextbay.services.spaces import get_owned_space
 from nextbay.services.window_queries import (
+    create_live_window_error,
     find_live_window,
     list_active_reservations,
     require_live_window,
@@ -64,10 +65,7 @@ async def get_owned_window(context: MemberContext, window_id: UUID) -> ShareWind
 async def require_replaceable_window(context: MemberContext, window: ShareWindow) -> None:
     """A manual share replaces only an unreserved window that the weekly schedule created."""
     if window.occurrence_date is None:
-        raise ApiError(
-            ErrorCode.SPACE_HAS_WINDOW,
-            f"space_id={window.space_id} has the live window_id={window.id}",
-        )
+        raise create_live_window_error(window)
     if await list_active_reservations(context, window):
         raise ApiError(
             ErrorCode.OCCURRENCE_RESERVED,
