@@ -17,6 +17,7 @@ from dev.databases import create_temporary_database, execute_statement, prepare_
 from dev.demo_data import DEMO_PASSWORD, RESIDENTS
 from dev.seed import seed_demo_building
 from dev.settings import load_settings
+from nextbay.clock import get_system_time
 from nextbay.database import MEMBER_ROLE
 
 
@@ -51,7 +52,7 @@ def prepare_development_database() -> None:
     settings = load_settings()
     prepare_database(settings.database_url)
     asyncio.run(execute_statement(settings.database_url, f"SET ROLE {MEMBER_ROLE}"))
-    asyncio.run(seed_demo_building(settings))
+    asyncio.run(seed_demo_building(settings, get_system_time()))
     print(f"Demo logins, all with the password {DEMO_PASSWORD}")
     for resident in RESIDENTS:
         if resident.description:

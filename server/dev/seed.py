@@ -11,7 +11,6 @@ from dev.api_user import ApiUser, create_client, sign_up_user
 from dev.clock import SettableClock
 from dev.demo_data import BUILDING_NAME, DEMO_PASSWORD, RESIDENTS, SPACES, STREET_LABEL
 from nextbay.application import create_app
-from nextbay.clock import get_system_time
 from nextbay.models import User
 from nextbay.scheduling.intervals import floor_to_step
 from nextbay.settings import ApiSettings
@@ -113,9 +112,8 @@ async def add_schedules(demo: DemoBuilding) -> None:
     await demo.schedule_daily("G-6", "19:00", "07:00")
 
 
-async def seed_demo_building(settings: ApiSettings) -> None:
+async def seed_demo_building(settings: ApiSettings, now: datetime) -> None:
     """Seed the database unless it has a demo resident already."""
-    now = get_system_time()
     demo = DemoBuilding(SettableClock(now - timedelta(days=40)))
     app = create_app(settings, demo.clock)
     has_demo_resident = exists().where(User.email.in_(resident.email for resident in RESIDENTS))

@@ -36,6 +36,12 @@ class SpaceState(StrEnum):
     RESERVED = auto()
 
 
+class OccurrenceState(StrEnum):
+    SCHEDULED = auto()
+    SKIPPED = auto()
+    COVERED = auto()
+
+
 class DevicePlatform(StrEnum):
     IOS = auto()
     ANDROID = auto()

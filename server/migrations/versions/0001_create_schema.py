@@ -367,6 +367,7 @@ def create_tables() -> None:
         sa.Column("end_time", sa.Time(), nullable=False),
         sa.Column("is_paused", sa.Boolean(), nullable=False),
         sa.Column("skipped_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("changed_ends", postgresql.JSONB(), server_default="{}", nullable=False),
         sa.Column("last_return_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(

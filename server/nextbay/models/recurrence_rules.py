@@ -7,6 +7,7 @@ from sqlalchemy import (
     Date,
     SmallInteger,
 )
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nextbay.models.base import Base, create_building_foreign_key
@@ -30,6 +31,8 @@ class RecurrenceRule(Base):
     end_time: Mapped[time]
     is_paused: Mapped[bool]
     skipped_dates: Mapped[list[date]] = mapped_column(ARRAY(Date))
+    # The return times that the owner changed, by occurrence date. Both are in ISO 8601.
+    changed_ends: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
     # When the owner last took the space back. Occurrences that began earlier are not shared.
     last_return_at: Mapped[datetime | None]
     # When to create the next window. Null while the rule is paused or the space has a window.

@@ -18,7 +18,7 @@ from nextbay.schemas.buildings import (
     BuildingJoin,
     BuildingOutput,
     BuildingUpdate,
-    MembershipOutput,
+    ListedMember,
 )
 from nextbay.services import buildings, joining, memberships
 from nextbay.services.locking import begin_user_write
@@ -63,7 +63,7 @@ async def regenerate_invite_code(context: WriteContext, building_id: PathId) -> 
 
 
 @router.get("/{id}/members")
-async def list_members(context: ReadContext, building_id: PathId) -> list[MembershipOutput]:
+async def list_members(context: ReadContext, building_id: PathId) -> list[ListedMember]:
     """List the members in natural apartment order."""
     context.require_building(building_id)
     return await buildings.list_members(context)

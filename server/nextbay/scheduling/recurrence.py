@@ -1,7 +1,7 @@
 """Periods that repeat at the same wall-clock time, across daylight-saving changes."""
 
-from collections.abc import Collection, Iterator
-from dataclasses import dataclass
+from collections.abc import Collection, Iterator, Mapping
+from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time, timedelta
 from itertools import count
 from typing import NamedTuple
@@ -43,6 +43,7 @@ class WeeklyPattern:
     start_time: time
     end_time: time
     time_zone: ZoneInfo
+    changed_ends: Mapping[date, datetime] = field(default_factory=dict)
 
     @property
     def wall_clock_duration(self) -> timedelta:
@@ -56,6 +57,8 @@ class WeeklyPattern:
             return None
         start = datetime.combine(occurrence_date, self.start_time)
         interval = convert_to_utc(start, start + self.wall_clock_duration, self.time_zone)
+        if changed_end_at := self.changed_ends.get(occurrence_date):
+            interval = Interval(interval.start_at, changed_end_at)
         is_valid = is_valid_window_duration(compute_remaining_duration(interval, now))
         return interval if is_valid else None
 

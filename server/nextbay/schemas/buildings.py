@@ -44,3 +44,7 @@ class MembershipOutput(Neighbour):
     user_id: UUID
     role: MembershipRole
     joined_at: datetime
+
+
+class ListedMember(MembershipOutput):
+    is_successor: bool = Field(description="Becomes the admin if the admin's account is deleted.")

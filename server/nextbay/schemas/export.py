@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 
 from nextbay.schemas.base import OutputSchema
 from nextbay.schemas.buildings import MembershipOutput
@@ -12,6 +12,14 @@ from nextbay.schemas.users import UserOutput
 from nextbay.schemas.windows import WindowOutput
 
 
+class ExportedSpace(SpaceOutput):
+    deleted_at: datetime | None
+
+
+class ExportedRecurrenceRule(RecurrenceRuleOutput):
+    skipped_dates: list[date]
+
+
 class ExportedReservation(ReservationOutput):
     space_label: str
 
@@ -23,8 +31,8 @@ class AccountExport(OutputSchema):
     user: UserOutput
     building_name: str | None
     membership: MembershipOutput | None
-    spaces: list[SpaceOutput]
-    recurrence_rules: list[RecurrenceRuleOutput]
+    spaces: list[ExportedSpace]
+    recurrence_rules: list[ExportedRecurrenceRule]
     windows: list[WindowOutput]
     reservations: list[ExportedReservation]
     space_requests: list[SpaceRequestOutput]

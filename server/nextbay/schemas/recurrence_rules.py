@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from nextbay.enums import OccurrenceState
 from nextbay.schemas.base import OutputSchema, TimeInterval
 from nextbay.schemas.fields import WallClockTime
 from nextbay.schemas.reservations import ReservationConfirmation
@@ -24,7 +25,9 @@ class OccurrenceSkip(ReservationConfirmation):
 
 class Occurrence(TimeInterval):
     occurrence_date: date
-    is_skipped: bool
+    state: OccurrenceState = Field(
+        description="`covered` means that another window shares some of these hours."
+    )
 
 
 class RecurrenceRuleOutput(OutputSchema):

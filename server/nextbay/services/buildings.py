@@ -14,7 +14,7 @@ from nextbay.enums import MembershipRole
 from nextbay.models import Building, Membership
 from nextbay.models.base import inline_enum
 from nextbay.natural_order import build_natural_sort_key
-from nextbay.schemas.buildings import BuildingOutput, BuildingUpdate, MembershipOutput
+from nextbay.schemas.buildings import BuildingOutput, BuildingUpdate, ListedMember
 from nextbay.services.context import MemberContext, create_forbidden_error
 from nextbay.services.recurrence_rules import apply_time_zone_change
 
@@ -55,12 +55,29 @@ async def regenerate_invite_code(context: MemberContext) -> BuildingOutput:
     return await load_building(context.session, context.building_id)
 
 
-async def list_members(context: MemberContext) -> list[MembershipOutput]:
+async def find_successor_id(context: MemberContext) -> UUID | None:
+    """Return the longest-standing member apart from the admin."""
+    user_ids = await context.session.scalars(
+        select(Membership.user_id)
+        .where(
+            Membership.building_id == context.building_id, Membership.role != MembershipRole.ADMIN
+        )
+        .order_by(Membership.joined_at, Membership.user_id)
+        .limit(1)
+    )
+    return user_ids.one_or_none()
+
+
+async def list_members(context: MemberContext) -> list[ListedMember]:
+    successor_id = await find_successor_id(context)
     result = await context.session.execute(
         select(Membership.__table__).where(Membership.building_id == context.building_id)
     )
     return sorted(
-        (MembershipOutput.model_validate(row) for row in result.mappings()),
+        (
+            ListedMember(**row, is_successor=row["user_id"] == successor_id)
+            for row in result.mappings()
+        ),
         key=lambda member: (
             build_natural_sort_key(member.apartment),
             member.display_name.casefold(),

@@ -3,6 +3,9 @@
 Every write to a building's data holds that building's lock, and reads the caller's membership
 and the clock after it has the lock. A write that also needs the user's lock takes that one first.
 Both are advisory locks that last until the transaction ends.
+
+Rows that no other member's write reads need no building lock: the flags on a user's own
+notifications, and a deleted account's history in a former building.
 """
 
 from uuid import UUID

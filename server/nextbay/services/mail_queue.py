@@ -4,6 +4,7 @@ import asyncio
 import logging
 from datetime import datetime, timedelta
 from email.message import EmailMessage
+from hashlib import sha256
 from uuid import UUID
 
 from email_validator import validate_email
@@ -15,6 +16,7 @@ from nextbay.database import Database
 from nextbay.mail_templates import MailContent
 from nextbay.mailer import Mailer
 from nextbay.models import OutgoingMail, User
+from nextbay.services.rate_limits import MAIL_PER_RECIPIENT, increment_counter
 
 logger = logging.getLogger(__name__)
 
@@ -62,6 +64,8 @@ async def send_next_mail(database: Database, mailer: Mailer, clock: Clock) -> bo
     if leased is None:
         return False
     mail, recipient = leased
+    if mail.attempt_count == 0 and await postpone_excess_mail(database, mail, clock()):
+        return True
     try:
         await asyncio.to_thread(mailer.send_message, build_message(mail, recipient, clock()))
     except (OSError, ValueError) as error:
@@ -94,6 +98,23 @@ async def lease_next_mail(database: Database, now: datetime) -> tuple[OutgoingMa
         mail, recipient = row
         mail.next_attempt_at = now + LEASE_DURATION
         return mail, recipient
+
+
+async def postpone_excess_mail(database: Database, mail: OutgoingMail, now: datetime) -> bool:
+    """Count `mail` against its recipient's limit. Past it, postpone `mail` and return True."""
+    key_digest = sha256(f"{MAIL_PER_RECIPIENT.name}:{mail.user_id}".encode()).hexdigest()
+    async with database.begin_privileged_session() as session:
+        mail_count, period_end_at = await increment_counter(
+            session, MAIL_PER_RECIPIENT, key_digest, now
+        )
+        if mail_count <= MAIL_PER_RECIPIENT.max_attempts:
+            return False
+        await session.execute(
+            update(OutgoingMail)
+            .where(OutgoingMail.id == mail.id)
+            .values(next_attempt_at=period_end_at)
+        )
+        return True
 
 
 async def schedule_retry(database: Database, mail: OutgoingMail, now: datetime) -> None:

@@ -8,7 +8,7 @@ from nextbay.database import PrivilegedSession
 from nextbay.enums import MembershipRole
 from nextbay.errors import ApiError, ErrorCode
 from nextbay.models import IS_ACTIVE_RESERVATION, Building, Membership, Reservation, Space
-from nextbay.services.buildings import regenerate_invite_code
+from nextbay.services.buildings import find_successor_id, regenerate_invite_code
 from nextbay.services.context import MemberContext, create_forbidden_error
 from nextbay.services.events import publish_user_event
 from nextbay.services.reservations import cancel_active_reservation
@@ -43,7 +43,7 @@ async def leave_building(
     An admin is refused unless `appoint_successor` gives the role to the longest-standing member.
     """
     if context.role == MembershipRole.ADMIN:
-        successor_id = await find_successor_id(session, context)
+        successor_id = await find_successor_id(context)
         if successor_id is None:
             await session.execute(delete(Building).where(Building.id == context.building_id))
             await publish_user_event(session, context.user_id)
@@ -75,16 +75,6 @@ async def delete_membership(
         await cancel_active_reservation(context, reservation)
     await session.execute(delete(Membership).where(Membership.user_id == user_id))
     await publish_user_event(session, user_id)
-
-
-async def find_successor_id(session: PrivilegedSession, context: MemberContext) -> UUID | None:
-    user_ids = await session.scalars(
-        select(Membership.user_id)
-        .where(Membership.building_id == context.building_id, Membership.user_id != context.user_id)
-        .order_by(Membership.joined_at, Membership.user_id)
-        .limit(1)
-    )
-    return user_ids.one_or_none()
 
 
 async def require_membership(

@@ -26,11 +26,11 @@ IS_REQUEST_CURRENT = exists().where(
     IS_OPEN_REQUEST,
     SpaceRequest.end_at > bindparam("now"),
 )
-IS_MATCH_CURRENT = IS_WINDOW_CURRENT & (Notification.end_at > bindparam("now"))
-# An announcement is obsolete once its window or request is over. Other kinds stay as history.
+IS_FREE_PERIOD_CURRENT = IS_WINDOW_CURRENT & (Notification.end_at > bindparam("now"))
+# An announcement is obsolete once its period, window or request is over. Other kinds stay.
 IS_NOTIFICATION_CURRENT = case(
-    (Notification.kind == NotificationKind.WINDOW_OPENED, IS_WINDOW_CURRENT),
-    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_MATCH_CURRENT),
+    (Notification.kind == NotificationKind.WINDOW_OPENED, IS_FREE_PERIOD_CURRENT),
+    (Notification.kind == NotificationKind.SPACE_REQUEST_MATCHED, IS_FREE_PERIOD_CURRENT),
     (Notification.kind == NotificationKind.SPACE_REQUESTED, IS_REQUEST_CURRENT),
     else_=true(),
 )
@@ -75,11 +75,15 @@ async def mark_notifications_read(caller: Caller, up_to_id: int) -> None:
 
 
 async def dismiss_notification(caller: Caller, notification_id: int) -> None:
-    updated_id = await caller.session.scalar(
-        update(Notification)
-        .where(Notification.user_id == caller.user_id, Notification.id == notification_id)
-        .values(is_read=True, needs_dismissal=False)
-        .returning(Notification.id)
+    """Dismiss the notification, and the earlier ones about its subject, which it supersedes."""
+    is_own = Notification.user_id == caller.user_id
+    subject_id = await caller.session.scalar(
+        select(Notification.subject_id).where(is_own, Notification.id == notification_id)
     )
-    if updated_id is None:
+    if subject_id is None:
         raise create_forbidden_error("notification_id", notification_id)
+    await caller.session.execute(
+        update(Notification)
+        .where(is_own, Notification.subject_id == subject_id, Notification.id <= notification_id)
+        .values(is_read=True, needs_dismissal=False)
+    )

@@ -1,7 +1,7 @@
 """Turns weekly schedules into windows, one occurrence at a time."""
 
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, datetime
 from itertools import takewhile
 from uuid import uuid4
 
@@ -16,7 +16,13 @@ from nextbay.services.window_queries import find_live_window
 
 
 def build_pattern(context: BuildingContext, rule: RecurrenceRule) -> WeeklyPattern:
-    return WeeklyPattern(rule.weekdays, rule.start_time, rule.end_time, context.time_zone)
+    changed_ends = {
+        date.fromisoformat(key): datetime.fromisoformat(value)
+        for key, value in rule.changed_ends.items()
+    }
+    return WeeklyPattern(
+        rule.weekdays, rule.start_time, rule.end_time, context.time_zone, changed_ends
+    )
 
 
 def list_upcoming_occurrences(
@@ -34,6 +40,12 @@ def is_occurrence_excluded(rule: RecurrenceRule, occurrence: DatedInterval) -> b
     return rule.last_return_at is not None and occurrence.interval.start_at < rule.last_return_at
 
 
+def is_occurrence_covered(occurrence: DatedInterval, window: ShareWindow) -> bool:
+    """Return whether a manual share, or an extended earlier day, shares some of its hours."""
+    is_other_window = window.occurrence_date != occurrence.occurrence_date
+    return is_other_window and window.interval.overlaps(occurrence.interval)
+
+
 def iterate_pending_occurrences(
     context: BuildingContext, rule: RecurrenceRule
 ) -> Iterator[DatedInterval]:
@@ -49,12 +61,22 @@ def add_skipped_date(context: BuildingContext, rule: RecurrenceRule, skipped_dat
     rule.skipped_dates = sorted(value for value in dates if value >= earliest_date)
 
 
+async def record_changed_end(context: BuildingContext, window: ShareWindow) -> None:
+    """Store an occurrence's new end on its rule, in case `window` is replaced and created again."""
+    if window.occurrence_date is None:
+        return
+    if rule := await context.session.get(RecurrenceRule, window.space_id):
+        earliest_key = get_earliest_occurrence_date(context.time_zone, context.now).isoformat()
+        ends = rule.changed_ends | {window.occurrence_date.isoformat(): window.end_at.isoformat()}
+        rule.changed_ends = {key: value for key, value in ends.items() if key >= earliest_key}
+
+
 async def record_owner_return(context: BuildingContext, window: ShareWindow) -> None:
     """Make the space's schedule, if it has one, continue after `window`, which is over."""
     if rule := await context.session.get(RecurrenceRule, window.space_id):
         rule.last_return_at = min(window.end_at, context.now)
         rule.due_at = context.now
-        if window.occurrence_date:
+        if window.occurrence_date and window.end_at > context.now:
             add_skipped_date(context, rule, window.occurrence_date)
 
 

@@ -1,7 +1,7 @@
 """Fixed-window rate limits. The counters are rows, so all API processes share them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from math import ceil
 
 from sqlalchemy import case, delete, update
@@ -26,19 +26,19 @@ FAILED_LOGINS_PER_ADDRESS = RateLimit("failed_logins_per_address", 300, timedelt
 FAILED_LOGINS_PER_ACCOUNT = RateLimit("failed_logins_per_account", 10, timedelta(minutes=15))
 RESET_MAIL_PER_ADDRESS = RateLimit("reset_mail_per_address", 100, timedelta(hours=1))
 RESET_MAIL_PER_ACCOUNT = RateLimit("reset_mail_per_account", 5, timedelta(hours=1))
+MAIL_PER_RECIPIENT = RateLimit("mail_per_recipient", 20, timedelta(hours=1))
 UNAUTHENTICATED_SOCKETS = RateLimit("unauthenticated_sockets", 300, timedelta(minutes=1))
 
 
-async def count_attempt(
-    session: PrivilegedSession, app: AppContext, limit: RateLimit, *key_parts: str
-) -> None:
-    """Count one attempt, or raise if `limit` is exhausted for this key."""
-    now = app.clock()
+async def increment_counter(
+    session: PrivilegedSession, limit: RateLimit, key_digest: str, now: datetime
+) -> tuple[int, datetime]:
+    """Return the key's new attempt count and the end of its period."""
     is_expired = RateLimitCounter.expires_at <= now
     result = await session.execute(
         insert(RateLimitCounter)
         .values(
-            key_digest=app.signer.compute_digest(limit.name, *key_parts),
+            key_digest=key_digest,
             attempt_count=1,
             expires_at=now + limit.period,
         )
@@ -54,6 +54,16 @@ async def count_attempt(
         .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
     )
     attempt_count, expires_at = result.one()
+    return attempt_count, expires_at
+
+
+async def count_attempt(
+    session: PrivilegedSession, app: AppContext, limit: RateLimit, *key_parts: str
+) -> None:
+    """Count one attempt, or raise if `limit` is exhausted for this key."""
+    now = app.clock()
+    key_digest = app.signer.compute_digest(limit.name, *key_parts)
+    attempt_count, expires_at = await increment_counter(session, limit, key_digest, now)
     if attempt_count > limit.max_attempts:
         raise ApiError(
             ErrorCode.RATE_LIMITED,

@@ -19,7 +19,11 @@ from nextbay.services.building_state import open_started_windows
 from nextbay.services.context import BuildingContext, MemberContext
 from nextbay.services.spaces import get_owned_space
 from nextbay.services.window_lifecycle import close_window, resize_window
-from nextbay.services.window_queries import find_live_window, list_active_reservations
+from nextbay.services.window_queries import (
+    create_live_window_error,
+    find_live_window,
+    list_active_reservations,
+)
 
 
 async def set_recurrence_rule(
@@ -27,18 +31,17 @@ async def set_recurrence_rule(
 ) -> RecurrenceRule:
     rule = await find_owned_rule(context, space_id)
     if rule is None:
-        rule = RecurrenceRule(space_id=space_id, building_id=context.building_id, skipped_dates=[])
+        rule = RecurrenceRule(
+            space_id=space_id, building_id=context.building_id, skipped_dates=[], changed_ends={}
+        )
         context.session.add(rule)
-    has_new_hours = (rule.start_time, rule.end_time) != (body.start_time, body.end_time)
     rule.weekdays = sorted(body.weekdays)
     rule.start_time = body.start_time
     rule.end_time = body.end_time
     rule.is_paused = body.is_paused
     duration = occurrences.build_pattern(context, rule).wall_clock_duration
     validate_window_duration(duration, field="endTime")
-    await apply_rule_change(
-        context, rule, body.confirmed_reservation_ids, has_new_hours=has_new_hours
-    )
+    await apply_rule_change(context, rule, body.confirmed_reservation_ids)
     return rule
 
 
@@ -48,15 +51,20 @@ async def skip_occurrence(
     rule = await find_owned_rule(context, space_id)
     if rule is None:
         raise ApiError(ErrorCode.RECURRENCE_RULE_NOT_FOUND, f"space_id={space_id} has no rule")
-    upcoming_occurrences = occurrences.list_upcoming_occurrences(context, rule)
-    if body.occurrence_date not in [item.occurrence_date for item in upcoming_occurrences]:
+    occurrences_by_date = {
+        item.occurrence_date: item for item in occurrences.list_upcoming_occurrences(context, rule)
+    }
+    occurrence = occurrences_by_date.get(body.occurrence_date)
+    if occurrence is None:
         raise ApiError(
             ErrorCode.DATE_NOT_SCHEDULED,
             f"occurrence_date={body.occurrence_date} is not an upcoming occurrence",
             field="occurrenceDate",
         )
-    occurrences.add_skipped_date(context, rule, body.occurrence_date)
     window = await find_live_window(context, space_id)
+    if window and occurrences.is_occurrence_covered(occurrence, window):
+        raise create_live_window_error(window)
+    occurrences.add_skipped_date(context, rule, body.occurrence_date)
     if window and window.occurrence_date == body.occurrence_date:
         await close_window(context, window, body.confirmed_reservation_ids)
     await occurrences.create_next_occurrence(context, rule)
@@ -80,22 +88,17 @@ async def apply_time_zone_change(context: BuildingContext) -> None:
     for rule in rules.all():
         window = await find_scheduled_occurrence(context, rule.space_id)
         if window and not await list_active_reservations(context, window):
-            await apply_rule_change(context, rule, confirmed_ids=[], has_new_hours=True)
+            await apply_rule_change(context, rule, confirmed_ids=[])
 
 
 async def apply_rule_change(
-    context: BuildingContext,
-    rule: RecurrenceRule,
-    confirmed_ids: Collection[UUID],
-    *,
-    has_new_hours: bool,
+    context: BuildingContext, rule: RecurrenceRule, confirmed_ids: Collection[UUID]
 ) -> None:
-    """Update the next window. Unless `has_new_hours`, it keeps an end that its owner changed."""
     if window := await find_scheduled_occurrence(context, rule.space_id):
         interval = await find_replacement_interval(context, rule, window)
         if interval is None:
             await close_window(context, window, confirmed_ids)
-        elif has_new_hours:
+        else:
             await resize_window(context, window, interval, confirmed_ids)
             await open_started_windows(context)
     await occurrences.create_next_occurrence(context, rule)

@@ -3,7 +3,7 @@
 from sqlalchemy import bindparam, select, true
 from sqlalchemy.orm import aliased
 
-from nextbay.enums import SpaceState, WindowStatus
+from nextbay.enums import OccurrenceState, SpaceState, WindowStatus
 from nextbay.models import (
     IS_ACTIVE_RESERVATION,
     IS_LIVE_WINDOW,
@@ -14,14 +14,18 @@ from nextbay.models import (
 )
 from nextbay.natural_order import build_natural_sort_key
 from nextbay.scheduling.intervals import Interval, compute_free_intervals
-from nextbay.scheduling.recurrence import compute_repeated_interval
+from nextbay.scheduling.recurrence import DatedInterval, compute_repeated_interval
 from nextbay.scheduling.statuses import compute_live_window_status
 from nextbay.schemas.recurrence_rules import Occurrence, OwnedRecurrenceRule, RecurrenceRuleOutput
 from nextbay.schemas.reservations import SpaceReservation
 from nextbay.schemas.spaces import OwnedSpace, SpaceOutput
 from nextbay.schemas.windows import OwnedWindow, WindowOutput
 from nextbay.services.context import MemberContext
-from nextbay.services.occurrences import is_occurrence_excluded, list_upcoming_occurrences
+from nextbay.services.occurrences import (
+    is_occurrence_covered,
+    is_occurrence_excluded,
+    list_upcoming_occurrences,
+)
 from nextbay.services.reservation_queries import (
     SELECT_RESERVATIONS_WITH_HOLDERS,
     load_space_reservations,
@@ -114,24 +118,29 @@ def build_owned_window(
     )
 
 
+def compute_occurrence_state(
+    rule: RecurrenceRule, occurrence: DatedInterval, window: ShareWindow | None
+) -> OccurrenceState:
+    if window and is_occurrence_covered(occurrence, window):
+        return OccurrenceState.COVERED
+    is_displaced = window is not None and occurrence.interval.end_at <= window.start_at
+    if is_displaced or is_occurrence_excluded(rule, occurrence):
+        return OccurrenceState.SKIPPED
+    return OccurrenceState.SCHEDULED
+
+
 def build_owned_rule(
     context: MemberContext, rule: RecurrenceRule, window: ShareWindow | None
 ) -> OwnedRecurrenceRule:
-    occurrences = []
-    for occurrence in list_upcoming_occurrences(context, rule):
-        is_displaced = (
-            window is not None
-            and window.occurrence_date != occurrence.occurrence_date
-            and occurrence.interval.start_at < window.end_at
+    occurrences = [
+        Occurrence(
+            occurrence_date=occurrence.occurrence_date,
+            start_at=occurrence.interval.start_at,
+            end_at=occurrence.interval.end_at,
+            state=compute_occurrence_state(rule, occurrence, window),
         )
-        occurrences.append(
-            Occurrence(
-                occurrence_date=occurrence.occurrence_date,
-                start_at=occurrence.interval.start_at,
-                end_at=occurrence.interval.end_at,
-                is_skipped=is_displaced or is_occurrence_excluded(rule, occurrence),
-            )
-        )
+        for occurrence in list_upcoming_occurrences(context, rule)
+    ]
     return OwnedRecurrenceRule(
         **RecurrenceRuleOutput.model_validate(rule).model_dump(), occurrences=occurrences
     )

@@ -41,6 +41,7 @@ async def update_window(context: MemberContext, window_id: UUID, body: WindowUpd
     require_live_window(window)
     interval = resolve_window_edit(window.start_at, body.end_at, context.now)
     await window_lifecycle.resize_window(context, window, interval, body.confirmed_reservation_ids)
+    await occurrences.record_changed_end(context, window)
     return window
 
 

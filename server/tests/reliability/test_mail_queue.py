@@ -6,6 +6,7 @@ import pytest
 from nextbay.services.mail_queue import send_due_mail
 from tests.support.factories import create_reservation, create_space, create_user, create_window
 from tests.support.polling import wait_until
+from tests.support.sharing import end_window
 
 
 async def request_reset(user):
@@ -137,3 +138,31 @@ async def test_internationalized_domain_is_sent_in_its_ascii_form(
     await run_mail_job()
 
     assert smtp_server.recipients == ["ana@xn--mnchen-3ya.example.com"]
+
+
+async def void_reservations(owner, holder, space, reservation_count):
+    for _ in range(reservation_count):
+        window = await create_window(owner, space)
+        await end_window(owner, window, confirmed=[await create_reservation(holder, window)])
+
+
+async def test_one_recipient_gets_at_most_20_messages_an_hour(
+    run_mail_job, smtp_server, owner, neighbour, space
+):
+    await void_reservations(owner, neighbour, space, 21)
+
+    await run_mail_job()
+
+    assert len(smtp_server.messages) == 20
+
+
+async def test_mail_past_the_hourly_limit_is_sent_in_the_next_hour(
+    run_mail_job, smtp_server, clock, owner, neighbour, space
+):
+    await void_reservations(owner, neighbour, space, 21)
+    await run_mail_job()
+    clock.advance_time(timedelta(hours=1))
+
+    await run_mail_job()
+
+    assert len(smtp_server.messages) == 21

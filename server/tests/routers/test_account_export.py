@@ -73,3 +73,11 @@ async def test_export_holds_no_credential(populated_building):
 
     for value in ("$argon2", "push token", populated_building.invite_code):
         assert value not in str(export)
+
+
+async def test_export_marks_a_deleted_space(owner, space):
+    await owner.fetch_json("DELETE", f"/spaces/{space['id']}")
+
+    export = await owner.fetch_json("GET", "/me/export")
+
+    assert list_values(export["spaces"], "deletedAt") == ["2027-01-13T09:00:00Z"]

@@ -6,6 +6,7 @@ import pytest
 
 from nextbay.clock import get_system_time
 from nextbay.routers import events
+from nextbay.services import auth
 from tests.support.event_sockets import (
     list_unread_events,
     open_socket,
@@ -35,8 +36,8 @@ def server_url(app, shared_server_url):
 
 @pytest.fixture
 def low_socket_limit(monkeypatch):
-    limit = replace(events.UNAUTHENTICATED_SOCKETS, max_attempts=SOCKET_LIMIT)
-    monkeypatch.setattr(events, "UNAUTHENTICATED_SOCKETS", limit)
+    limit = replace(auth.UNAUTHENTICATED_SOCKETS, max_attempts=SOCKET_LIMIT)
+    monkeypatch.setattr(auth, "UNAUTHENTICATED_SOCKETS", limit)
 
 
 async def send_refused_token(server_url, access_token):

@@ -1,5 +1,7 @@
 """The member list, the admin role, and who may end a membership."""
 
+from datetime import timedelta
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -66,6 +68,7 @@ async def test_member_list_holds_no_email_or_toggle(admin, neighbour, building):
     members = await list_members(admin, building)
 
     assert members[0] == {
+        "isSuccessor": ANY,
         "buildingId": building["id"],
         "userId": neighbour.id,
         "role": "member",
@@ -158,3 +161,15 @@ async def test_last_members_departure_deletes_the_building_and_keeps_the_account
 
     assert await find_tables_containing(owner_connection, building["id"]) == set()
     assert (await admin.fetch_json("GET", "/me"))["buildingId"] is None
+
+
+async def test_member_list_marks_the_longest_standing_member_as_successor(
+    client, clock, admin, building
+):
+    await create_member(client, building, "Earlier", "20")
+    clock.advance_time(timedelta(minutes=1))
+    await create_member(client, building, "Later", "1")
+
+    members = await admin.fetch_json("GET", f"/buildings/{building['id']}/members")
+
+    assert [member["displayName"] for member in members if member["isSuccessor"]] == ["Earlier"]

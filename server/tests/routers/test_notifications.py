@@ -224,3 +224,28 @@ async def test_dismissing_twice_succeeds(neighbour, voided_notification):
 
 async def test_only_the_recipient_can_dismiss(owner, voided_notification):
     assert get_error(await dismiss_notification(owner, voided_notification)) == (403, "forbidden")
+
+
+async def test_announcement_is_dropped_once_its_free_period_is_over(
+    owner, admin, neighbour, space, run_worker_at
+):
+    window = await create_window(owner, space, "11:00", "17:00")
+    await create_reservation(admin, window, "12:00", "17:00")
+    await run_worker_at("11:00")
+    assert len(await list_notifications(neighbour, "window_opened")) == 1
+
+    await run_worker_at("12:00")
+
+    assert await list_notifications(neighbour, "window_opened") == []
+
+
+async def test_dismissal_covers_earlier_alerts_about_the_same_reservation(owner, neighbour, window):
+    reservation = await create_reservation(neighbour, window, end="16:00")
+    await update_window_end(owner, window, "15:00", confirmed=[reservation])
+    await end_window(owner, window, confirmed=[reservation])
+    [voided] = await list_notifications(neighbour, "reservation_voided")
+
+    await neighbour.fetch_json("POST", f"/notifications/{voided['id']}/dismiss")
+
+    [shortened] = await list_notifications(neighbour, "reservation_shortened")
+    assert shortened["needsDismissal"] is False

@@ -8,7 +8,7 @@ from tests.support.sharing import (
     cancel_reservation,
     end_window,
     fetch_live_window,
-    fetch_skipped_dates,
+    fetch_space,
     skip_occurrence,
     update_recurrence_rule,
     update_window_end,
@@ -94,10 +94,20 @@ async def test_confirmed_share_replaces_the_schedules_window(owner, neighbour, s
     assert (window["id"], format_period(window)) == (response.json()["id"], ("10:00", "20:00"))
 
 
-async def test_overview_marks_displaced_days_as_skipped(owner, space):
-    await share_space(owner, space, None, f"{THURSDAY} 12:00", [WEDNESDAY, THURSDAY])
+async def test_overview_tells_displaced_days_from_those_that_the_share_covers(owner, space):
+    await share_space(owner, space, f"{THURSDAY} 12:00", f"{THURSDAY} 20:00", [WEDNESDAY, THURSDAY])
 
-    assert await fetch_skipped_dates(owner, space) == [WEDNESDAY, THURSDAY]
+    occurrences = (await fetch_space(owner, space))["recurrenceRule"]["occurrences"]
+
+    assert [item["state"] for item in occurrences[:3]] == ["skipped", "covered", "scheduled"]
+
+
+async def test_day_that_another_window_covers_cannot_be_skipped(owner, space):
+    await share_space(owner, space, f"{THURSDAY} 12:00", f"{THURSDAY} 20:00", [WEDNESDAY, THURSDAY])
+
+    response = await skip_occurrence(owner, space, THURSDAY)
+
+    assert get_error(response) == (409, "space_has_window")
 
 
 async def test_share_between_two_occurrences_needs_no_confirmation(owner, space, run_worker_at):

@@ -17,7 +17,7 @@ from tests.support.sharing import (
     update_recurrence_rule,
     update_window_end,
 )
-from tests.support.times import format_period
+from tests.support.times import format_period, parse_local_time
 
 THURSDAY = ("2027-01-14 08:00", "2027-01-14 17:30")
 FRIDAY = ("2027-01-15 08:00", "2027-01-15 17:30")
@@ -245,3 +245,12 @@ async def test_time_zone_change_keeps_a_manual_share(owner, admin, building, spa
     await set_time_zone(admin, building, "Europe/London")
 
     assert format_period(await fetch_live_window(owner, space)) == ("14:00", "17:00")
+
+
+async def test_new_evening_hours_apply_on_a_day_that_ran_to_its_end(owner, space, clock):
+    rule = await create_recurrence_rule(owner, space)
+    clock.set_time(parse_local_time("18:00"))
+
+    await update_recurrence_rule(owner, rule, startTime="20:00", endTime="07:00")
+
+    assert format_period(await fetch_live_window(owner, space)) == ("20:00", "2027-01-14 07:00")

@@ -72,4 +72,4 @@ async def skip_occurrence(owner, space, occurrence_date, confirmed=()):
 
 async def fetch_skipped_dates(owner, space):
     occurrences = (await fetch_space(owner, space))["recurrenceRule"]["occurrences"]
-    return [occurrence["occurrenceDate"] for occurrence in occurrences if occurrence["isSkipped"]]
+    return [item["occurrenceDate"] for item in occurrences if item["state"] == "skipped"]
