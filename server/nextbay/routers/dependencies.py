@@ -5,9 +5,9 @@ from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path
+from fastapi import Depends, Path, Request
 from fastapi.requests import HTTPConnection
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
 
 from nextbay.database import MemberSession, PrivilegedSession
 from nextbay.services.callers import Caller, identify_caller
@@ -15,7 +15,6 @@ from nextbay.services.context import AppContext, MemberContext
 from nextbay.services.locking import begin_building_write
 from nextbay.tokens import TokenClaims
 
-Credentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 PathId = Annotated[UUID, Path(alias="id")]
 
 
@@ -40,8 +39,14 @@ async def get_client_address(connection: HTTPConnection) -> str:
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
-async def verify_bearer_token(app: App, credentials: Credentials) -> TokenClaims:
-    return app.signer.verify_access_token(credentials.credentials, app.clock())
+class AccessTokenBearer(HTTPBearer):
+    """Reads the Authorization header and verifies its token."""
+
+    async def __call__(self, request: Request) -> TokenClaims:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        assert credentials is not None, "HTTPBearer raises without credentials"
+        app = await get_app_context(request)
+        return app.signer.verify_access_token(credentials.credentials, app.clock())
 
 
 async def open_member_session(app: App) -> AsyncIterator[MemberSession]:
@@ -54,7 +59,7 @@ async def open_privileged_session(app: App) -> AsyncIterator[PrivilegedSession]:
         yield session
 
 
-Claims = Annotated[TokenClaims, Depends(verify_bearer_token)]
+Claims = Annotated[TokenClaims, Depends(AccessTokenBearer(scheme_name="HTTPBearer"))]
 MemberTransaction = Annotated[MemberSession, Depends(open_member_session, scope="function")]
 PrivilegedTransaction = Annotated[
     PrivilegedSession, Depends(open_privileged_session, scope="function")
