@@ -14,6 +14,7 @@ import RootNavigator from './navigation/RootNavigator';
 import { watchInviteLinks } from './services/inviteLinks';
 import { deletePersistedQueries } from './services/queryCache';
 import { restoreClockOffset } from './stores/clockStore';
+import { watchMotionSetting } from './stores/motionStore';
 import { removeSheetAndDialog } from './stores/overlayStore';
 import { useSessionStore } from './stores/sessionStore';
 import { darkTheme, lightTheme } from './theme';
@@ -33,6 +34,8 @@ export default function App({ services }) {
   const isSessionRestored = useSessionStore((state) => state.isRestored);
   const userId = useSessionStore((state) => state.userId);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => watchMotionSetting(), []);
 
   useEffect(() => {
     restoreClockOffset();

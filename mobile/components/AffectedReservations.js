@@ -20,7 +20,7 @@ export default function AffectedReservations({ reservations, shortenedIds = [] }
   }
 
   return (
-    <Section title="We will notify">
+    <Section title="Who is affected">
       <RowGroup fill="background">
         {reservations.map((reservation) => (
           <Row

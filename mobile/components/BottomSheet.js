@@ -2,7 +2,6 @@ import { useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -12,16 +11,19 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
-import { useTransitionProgress } from '../hooks/useTransitionProgress';
+import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { closeSheet, openDialog, removeSheet, useOverlayStore } from '../stores/overlayStore';
 import { RADII } from '../theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
 import DiscardDialog from './DiscardDialog';
+import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
+/** In a narrower window the title needs the room of `leading`. */
+const MIN_WIDTH_FOR_LEADING = 340;
 
 /**
  * The frame of a sheet that was passed to openSheet. `children` scroll, and `footer` stays within
@@ -39,9 +41,9 @@ export default function BottomSheet({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isClosing = useOverlayStore((state) => state.isSheetClosing);
-  const progress = useTransitionProgress(!isClosing, removeSheet);
+  const { progress, titleRef } = useOverlayTransition(!isClosing, removeSheet);
   const [dragOffset] = useState(() => new Animated.Value(0));
 
   function dismissSheet() {
@@ -71,7 +73,11 @@ export default function BottomSheet({
     transform: [{ translateY: slideOffset }, { translateY: dragOffset }],
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.overlay}
+    >
       <Backdrop opacity={progress} onPress={dismissSheet} />
       <Animated.View
         role="dialog"
@@ -84,9 +90,14 @@ export default function BottomSheet({
           <View collapsable={false}>
             <View style={[styles.handle, { backgroundColor: colors.divider }]} />
             <View style={styles.header}>
-              {leading}
+              {width >= MIN_WIDTH_FOR_LEADING * fontScale && leading}
               <View style={styles.titles}>
-                <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+                <AppText
+                  ref={titleRef}
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {title}
                 </AppText>
                 {subtitle && (
@@ -99,13 +110,7 @@ export default function BottomSheet({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>

@@ -5,7 +5,7 @@ export default function BuildingFields({ form }) {
     <>
       <TextField
         label="Building name"
-        placeholder="What your neighbours call it"
+        hint="What your neighbours call it."
         autoCapitalize="words"
         autoCorrect={false}
         {...form.getFieldProps('name')}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MIN_TARGET_SIZE, RADII } from '../theme';
@@ -8,12 +8,11 @@ import Touchable from './Touchable';
 
 /** Names of theme colours. */
 const VARIANTS = {
-  primary: { fill: 'primary', text: 'onPrimary', pressed: 'onBrandOutline' },
+  primary: { fill: 'primary', text: 'onPrimary', pressed: 'pressedOnFill' },
   tonal: { fill: 'primaryContainer', text: 'primary' },
   outlined: { border: 'primary', text: 'primary' },
   text: { text: 'primary' },
-  destructive: { fill: 'error', text: 'onError', pressed: 'onBrandOutline' },
-  destructiveText: { text: 'error' },
+  destructive: { fill: 'error', text: 'onError', pressed: 'pressedOnFill' },
   onBrand: { fill: 'onBrand', text: 'brandPurple' },
   onBrandOutlined: { border: 'onBrandOutline', text: 'onBrand', pressed: 'onBrandFill' },
   onBrandText: { text: 'onBrandSecondary', pressed: 'onBrandFill' },
@@ -32,42 +31,38 @@ export default function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const { fill = 'transparent', border = 'transparent', text, pressed } = VARIANTS[variant];
+  const { fill = 'transparent', border, text, pressed } = VARIANTS[variant];
+  const pillStyle = [
+    styles.pill,
+    { backgroundColor: colors[fill] },
+    border && { borderWidth: 1, borderColor: colors[border] },
+  ];
   return (
     <Touchable
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       pressedColor={pressed}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+      shapeStyle={isCompact && [pillStyle, styles.compactPill]}
+      style={[isCompact ? styles.compactTarget : pillStyle, isDisabled && styles.disabled, style]}
       {...props}
     >
-      <View
-        style={[
-          styles.pill,
-          isCompact && styles.compactPill,
-          { backgroundColor: colors[fill], borderColor: colors[border] },
-        ]}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[text]} />}
+      {icon && !isLoading && <Icon name={icon} size={18} color={text} />}
+      <AppText
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color={text}
+        align="center"
+        style={styles.label}
       >
-        {isLoading && <ActivityIndicator aria-hidden color={colors[text]} />}
-        {icon && !isLoading && <Icon name={icon} size={18} color={text} />}
-        <AppText
-          variant={isCompact ? 'label' : 'rowTitle'}
-          color={text}
-          align="center"
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </View>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: RADII.pill },
   pill: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -75,10 +70,10 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingHorizontal: 12,
     paddingVertical: 4,
-    borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  compactPill: { flexGrow: 0, minHeight: 38, gap: 4, paddingHorizontal: 14 },
+  compactTarget: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  compactPill: { minHeight: 38, gap: 4 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

@@ -36,10 +36,11 @@ export default function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={handlePress}
+      pressedColor={isSelected ? 'pressedOnFill' : 'pressed'}
       style={[styles.chip, { backgroundColor: colors[fill] }, style]}
       {...props}
     >
-      <AppText variant="label" color={text} align="center" style={styles.label}>
+      <AppText variant="label" color={text} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -54,5 +55,4 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.pill,
   },
-  label: { fontSize: 15 },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Chip from './Chip';
 import Section from './Section';
 
-/** A single choice in two columns. Each option has a unique `label`. */
+const MIN_CHIP_WIDTH = 112;
+
+/** A single choice in two columns, or in one with large text. Each option has a unique `label`. */
 export default function ChipGrid({ title, options, selectedLabel, onSelect }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
@@ -15,7 +18,7 @@ export default function ChipGrid({ title, options, selectedLabel, onSelect }) {
             isSelected={option.label === selectedLabel}
             isDisabled={option.isDisabled}
             onPress={() => onSelect(option)}
-            style={styles.chip}
+            style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -25,5 +28,5 @@ export default function ChipGrid({ title, options, selectedLabel, onSelect }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  chip: { flexBasis: '40%', flexGrow: 1 },
+  chip: { minWidth: '40%', flexGrow: 1, flexShrink: 1 },
 });

@@ -1,14 +1,15 @@
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
-import { useTransitionProgress } from '../hooks/useTransitionProgress';
+import { useOverlayTransition } from '../hooks/useOverlayTransition';
 import { closeDialog } from '../stores/overlayStore';
 import { RADII, SCREEN_MARGIN } from '../theme';
 import AppText from './AppText';
 import Backdrop from './Backdrop';
 import Button from './Button';
+import FormScrollView from './FormScrollView';
 
 /** The frame of a dialog that was passed to openDialog. `action` is its main button. */
 export default function Dialog({
@@ -22,7 +23,7 @@ export default function Dialog({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const progress = useTransitionProgress(true);
+  const { progress, titleRef } = useOverlayTransition(true);
 
   function dismissDialog() {
     if (isDismissible) onDismiss();
@@ -36,7 +37,11 @@ export default function Dialog({
     backgroundColor: colors.surface,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.overlay}
+    >
       <Backdrop opacity={progress} onPress={dismissDialog} />
       <Animated.View
         role="alertdialog"
@@ -45,26 +50,22 @@ export default function Dialog({
         onAccessibilityEscape={dismissDialog}
         style={[styles.dialog, dialogStyle]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="heading">
+        <FormScrollView contentStyle={styles.content}>
+          <AppText ref={titleRef} role="heading" variant="heading">
             {title}
           </AppText>
           {message && <AppText color="onSurfaceVariant">{message}</AppText>}
           {children}
-          <View style={styles.actions}>
-            {action}
-            <Button
-              label={dismissLabel}
-              variant={action ? 'text' : 'tonal'}
-              isDisabled={!isDismissible}
-              onPress={dismissDialog}
-            />
-          </View>
-        </ScrollView>
+        </FormScrollView>
+        <View style={[styles.actions, !action && styles.singleAction]}>
+          {action}
+          <Button
+            label={dismissLabel}
+            variant={action ? 'text' : 'tonal'}
+            isDisabled={!isDismissible}
+            onPress={dismissDialog}
+          />
+        </View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.sheet,
   },
-  content: { gap: 12, paddingHorizontal: 20, paddingTop: 24, paddingBottom: 16 },
-  actions: { gap: 4, marginTop: 8 },
+  content: { gap: 12, paddingHorizontal: 20, paddingTop: 24, paddingBottom: 8 },
+  actions: { gap: 4, paddingHorizontal: 20, paddingVertical: 12 },
+  singleAction: { paddingBottom: 20 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MIN_TARGET_SIZE } from '../theme';
@@ -16,11 +16,14 @@ export default function IconButton({
 }) {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.target}>
-      <View style={[styles.circle, { backgroundColor: colors[fill] }]}>
-        {icon && <Icon name={icon} size={22} color={color} />}
-        {children}
-      </View>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      shapeStyle={[styles.circle, { backgroundColor: colors[fill] }]}
+      style={styles.target}
+    >
+      {icon && <Icon name={icon} size={22} color={color} />}
+      {children}
     </Touchable>
   );
 }

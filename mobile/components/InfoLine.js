@@ -6,7 +6,7 @@ import Icon from './Icon';
 export default function InfoLine({ icon = 'information-circle-outline', text }) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={18} />
+      <Icon allowFontScaling name={icon} size={18} />
       <AppText variant="secondary" style={styles.text}>
         {text}
       </AppText>

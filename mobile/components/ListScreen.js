@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -21,12 +21,18 @@ function renderSectionHeader({ section }) {
   ) : null;
 }
 
+function renderSectionFooter({ section }) {
+  return section.isGrouped ? <View style={styles.card} /> : null;
+}
+
 /**
  * A screen with a virtualized list between `children` and `footer`. Empty sections are left out,
  * and `placeholder` shows when all are empty.
  *
  * A section has `key`, `data`, `renderRow` and optionally `title`, `keyExtractor` and `isGrouped`,
  * which draws hairline rows instead of separate cards.
+ *
+ * The list scrolls to its top whenever `scrollResetKey` takes a new value.
  */
 export default function ListScreen({
   header,
@@ -34,12 +40,18 @@ export default function ListScreen({
   placeholder,
   footer,
   hasTabBar,
+  scrollResetKey,
   onRefresh,
   children,
 }) {
   const { colors } = useTheme();
   const scrollProps = useScreenScrollProps({ hasTabBar });
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    if (scrollResetKey) listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -57,18 +69,27 @@ export default function ListScreen({
       tintColor={colors.primary}
     />
   );
+  // The last view adds a gap below `children` only if they render something.
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {children}
+      <View />
+    </View>
+  );
   return (
     <Screen header={header}>
       <SectionList
+        ref={listRef}
         {...scrollProps}
         sections={sections.filter((section) => section.data.length > 0)}
         renderItem={renderItem}
         renderSectionHeader={renderSectionHeader}
+        renderSectionFooter={renderSectionFooter}
         stickySectionHeadersEnabled={false}
         windowSize={7}
-        ListHeaderComponent={<View style={styles.listHeader}>{children}</View>}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-        ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+        ListFooterComponent={footer}
         refreshControl={refreshControl}
       />
     </Screen>
@@ -76,9 +97,8 @@ export default function ListScreen({
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: 12, marginBottom: 12 },
-  sectionHeader: { marginTop: 12, marginBottom: 8 },
+  listHeader: { gap: 12 },
+  sectionHeader: { marginTop: 4, marginBottom: 8 },
   card: { marginBottom: 12 },
   placeholder: { flexGrow: 1 },
-  footer: { gap: 16, marginTop: 16 },
 });

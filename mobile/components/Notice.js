@@ -19,7 +19,7 @@ export default function Notice({ tone = 'info', icon, title, message }) {
   useAnnouncement(title ? `${title} ${message}` : message);
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon ?? defaultIcon} color={color} />
+      <Icon allowFontScaling name={icon ?? defaultIcon} color={color} />
       <AppText variant="secondary" color={color} style={styles.text}>
         {title && <AppText variant="label" color={color}>{`${title} `}</AppText>}
         {message}
@@ -31,9 +31,8 @@ export default function Notice({ tone = 'info', icon, title, message }) {
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
+    gap: 8,
+    padding: 12,
     borderRadius: RADII.tile,
   },
   text: { flex: 1 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsMotionReduced } from '../stores/motionStore';
 import { hideSnackbar, useOverlayStore } from '../stores/overlayStore';
 import { RADII, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme';
 
@@ -9,7 +10,9 @@ const SNACKBAR_DURATION_MS = 4_000;
 
 /** Draws the sheet, dialog and snackbar above `children`, and hides covered layers from screen readers. */
 export default function OverlayHost({ children }) {
-  const { sheet, dialog, snackbar } = useOverlayStore();
+  const { sheet, isSheetClosing, dialog, snackbar, isTabBarVisible } = useOverlayStore();
+  const isAboveTabBar = isTabBarVisible && (!sheet || isSheetClosing);
+  const animationScale = useIsMotionReduced() ? 0 : 1;
   useAnnouncement(snackbar?.message);
   return (
     <View style={styles.layer}>
@@ -35,9 +38,11 @@ export default function OverlayHost({ children }) {
         <View key={snackbar.key} style={[StyleSheet.absoluteFill, styles.snackbarLayer]}>
           <Snackbar
             visible
+            accessibilityLiveRegion="none"
             duration={SNACKBAR_DURATION_MS}
             onDismiss={hideSnackbar}
-            style={styles.snackbar}
+            theme={{ animation: { scale: animationScale } }}
+            style={[styles.snackbar, isAboveTabBar && styles.aboveTabBar]}
           >
             {snackbar.message}
           </Snackbar>
@@ -52,7 +57,8 @@ const styles = StyleSheet.create({
   snackbarLayer: { pointerEvents: 'none' },
   snackbar: {
     marginHorizontal: SCREEN_MARGIN,
-    marginBottom: TAB_BAR_HEIGHT + 24,
+    marginBottom: SCREEN_MARGIN,
     borderRadius: RADII.tile,
   },
+  aboveTabBar: { marginBottom: TAB_BAR_HEIGHT + 20 },
 });

@@ -12,7 +12,7 @@ export default function ProfileFields({ form }) {
       />
       <TextField
         label="Apartment"
-        placeholder="For example 12 or 4B"
+        placeholder="For example 4B"
         autoComplete="off"
         autoCorrect={false}
         {...form.getFieldProps('apartment')}

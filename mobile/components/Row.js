@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 
 /**
  * A row of a RowGroup, read as one sentence. With `onPress` it is a button and ends in a chevron,
- * unless `trailing` replaces that.
+ * unless `trailing` replaces that. A row with `isAction` acts at once, so it is tinted instead.
  */
 export default function Row({
   icon,
@@ -17,6 +17,7 @@ export default function Row({
   value,
   trailing,
   isEmphasized = false,
+  isAction = false,
   isDestructive = false,
   isDisabled = false,
   isLoading = false,
@@ -24,17 +25,16 @@ export default function Row({
   ...props
 }) {
   const { colors } = useTheme();
-  const hasChevron = onPress && !trailing && !isDestructive && !isLoading;
+  const actionColor = isAction ? 'primary' : undefined;
+  const tintColor = isDestructive ? 'error' : actionColor;
+  const hasChevron = onPress && !trailing && !tintColor && !isLoading;
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'error' : undefined} />}
+      {icon && <Icon name={icon} color={tintColor} />}
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText
-            variant={isEmphasized ? 'rowTitle' : 'body'}
-            color={isDestructive ? 'error' : undefined}
-          >
+          <AppText variant={isEmphasized ? 'rowTitle' : 'body'} color={tintColor}>
             {title}
           </AppText>
           {detail ? <AppText variant="secondary">{detail}</AppText> : null}
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   titles: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.55 },
 });

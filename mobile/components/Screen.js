@@ -1,6 +1,6 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,15 +25,17 @@ export function useScreenScrollProps({ hasTabBar = false } = {}) {
 export default function Screen({ header, children }) {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
-  const blurTarget = useRef(null);
+  // State, because BlurView reads its target before the later sibling has attached a ref.
+  const [blurTarget, setBlurTarget] = useState(null);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <BlurView
-          blurTarget={blurTarget}
+          blurTarget={{ current: blurTarget }}
           blurMethod="dimezisBlurViewSdk31Plus"
           intensity={40}
           tint={dark ? 'dark' : 'light'}
@@ -45,7 +47,7 @@ export default function Screen({ header, children }) {
         />
         <View style={styles.headerContent}>{header}</View>
       </View>
-      <BlurTargetView ref={blurTarget} style={styles.fill}>
+      <BlurTargetView ref={setBlurTarget} style={styles.fill}>
         {children}
       </BlurTargetView>
     </KeyboardAvoidingView>

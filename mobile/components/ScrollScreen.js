@@ -5,7 +5,7 @@ import Screen, { useScreenScrollProps } from './Screen';
 export default function ScrollScreen({ header, children }) {
   return (
     <Screen header={header}>
-      <ScrollView {...useScreenScrollProps()}>
+      <ScrollView tabIndex={0} {...useScreenScrollProps()}>
         <View style={styles.content}>{children}</View>
       </ScrollView>
     </Screen>

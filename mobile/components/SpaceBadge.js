@@ -19,7 +19,7 @@ export default function SpaceBadge({ label }) {
     <View style={[styles.tile, { backgroundColor: colors.badge }]}>
       {canFitOnBadge(label) ? (
         <AppText
-          variant="rowTitle"
+          variant={countCharacters(label) < MAX_BADGE_LABEL_LENGTH ? 'rowTitle' : 'label'}
           color="onBrand"
           maxFontSizeMultiplier={1.3}
           style={styles.label}

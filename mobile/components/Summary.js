@@ -3,6 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 
+const MAX_SINGLE_LINE_LENGTH = 28;
+
+/** Breaks a time range that needs two lines at its dash, instead of inside a date. */
+function breakLongRange(title) {
+  return title.length > MAX_SINGLE_LINE_LENGTH ? title.replace(' – ', '\u00a0–\n') : title;
+}
+
 /** The top of a card: a badge or avatar, an optional `heading`, a title and a detail line. */
 export default function Summary({
   leading,
@@ -18,7 +25,7 @@ export default function Summary({
       <View style={styles.texts}>
         {heading && <AppText variant="rowTitle">{heading}</AppText>}
         <AppText variant={heading ? 'label' : 'rowTitle'} color={titleColor}>
-          {title}
+          {breakLongRange(title)}
         </AppText>
         <AppText variant="secondary">{detail}</AppText>
       </View>

@@ -32,7 +32,12 @@ export default function TextField({ label, hint, error, trailing, style, ...inpu
           keyboardAppearance={dark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.onSurface }, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.onSurface },
+            style,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -66,4 +71,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { minHeight: 68, textAlignVertical: 'top' },
 });

@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+import { useServices } from '../context/ServicesContext';
+
+/** Has the screen reader speak `message` when it appears or changes, unless its screen is hidden. */
 export function useAnnouncement(message) {
+  const { screenReader } = useServices();
+  // Sheets, dialogs and the snackbar belong to no screen.
+  const navigation = use(NavigationContext);
+  const isVisible = useEffectEvent(() => navigation?.isFocused() ?? true);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && isVisible()) screenReader.announceMessage(message);
+  }, [message, screenReader]);
 }

@@ -23,6 +23,12 @@ export function useForm({ fields, initialValues = {}, onSubmit }) {
   const fieldNames = Object.keys(fields);
   const [inputs] = useState(() => new Map());
   const [failure, setFailure] = useState(null);
+
+  /** Brings the first error into view, which can have been scrolled away from the button. */
+  function focusFirstError(errors) {
+    inputs.get(fieldNames.find((name) => errors[name]))?.focus();
+  }
+
   const formik = useFormik({
     initialValues: Object.fromEntries(fieldNames.map((name) => [name, initialValues[name] ?? ''])),
     validationSchema: object(fields),
@@ -31,13 +37,17 @@ export function useForm({ fields, initialValues = {}, onSubmit }) {
       try {
         await onSubmit(values);
       } catch (error) {
-        setFailure({ error, values, fieldMessages: getFieldMessages(error, fieldNames) });
+        const fieldMessages = getFieldMessages(error, fieldNames);
+        setFailure({ error, values, fieldMessages });
+        focusFirstError(fieldMessages);
       }
     },
   });
 
   function submitForm() {
-    if (!formik.isSubmitting) formik.submitForm();
+    if (formik.isSubmitting) return;
+    formik.submitForm();
+    formik.validateForm().then(focusFirstError);
   }
 
   function getFieldError(name) {

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 
 import { usePushRegistration, useReservationReminders } from '../hooks/useDeviceNotifications';
+import { useNotificationAnnouncement } from '../hooks/useNotificationAnnouncement';
 import AvailableScreen from '../screens/available/AvailableScreen';
 import BuildingScreen from '../screens/building/BuildingScreen';
 import MyPlacesScreen from '../screens/places/MyPlacesScreen';
 import MyReservationsScreen from '../screens/reservations/MyReservationsScreen';
+import { setTabBarVisible } from '../stores/overlayStore';
 import {
   useMemberInviteLinks,
   useNewBuildingRedirect,
@@ -14,10 +17,17 @@ import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+function trackTabBarVisibility() {
+  setTabBarVisible(true);
+  return () => setTabBarVisible(false);
+}
+
 /** The four tabs. It is mounted for as long as the user is a member. */
 export default function MemberTabs() {
+  useFocusEffect(trackTabBarVisibility);
   usePushRegistration();
   useReservationReminders();
+  useNotificationAnnouncement();
   useNotificationTaps();
   useNewBuildingRedirect();
   useMemberInviteLinks();

@@ -22,6 +22,7 @@ import JoinBuildingScreen from '../screens/start/JoinBuildingScreen';
 import RegisterBuildingScreen from '../screens/start/RegisterBuildingScreen';
 import StartScreen from '../screens/start/StartScreen';
 import { useBuilding } from '../stores/buildingStore';
+import { useIsMotionReduced } from '../stores/motionStore';
 import { useUserId } from '../stores/sessionStore';
 import { createNavigationTheme } from '../theme';
 import MemberTabs from './MemberTabs';
@@ -71,7 +72,7 @@ export default function RootNavigator() {
   useConnectionMonitor();
   useBuildingSync();
   useLiveUpdates();
-  const animation = theme.animation.scale === 0 ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   return (
     <NavigationContainer
       key={accountState}

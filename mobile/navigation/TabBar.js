@@ -1,4 +1,4 @@
-import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -7,18 +7,17 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { FONTS, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme';
 
-/** The floating pill. Its tint is readable without the blur, which only iOS draws here. */
+/** The floating pill. Content fades out behind it, so none shows beside or below it. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
+  const pillStyle = { backgroundColor: colors.tabBar, boxShadow: `0 4px 12px ${colors.shadow}` };
   return (
-    <View
-      style={[
-        styles.bar,
-        { bottom: Math.max(insets.bottom, 12), boxShadow: `0 4px 16px 2px ${colors.shadow}` },
-      ]}
+    <LinearGradient
+      colors={[colors.backgroundTransparent, colors.background]}
+      locations={[0, 0.4]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 12) }]}
     >
-      <BlurView tint={dark ? 'dark' : 'light'} style={[StyleSheet.absoluteFill, styles.pill]} />
-      <View role="tablist" style={[styles.pill, styles.tabs, { backgroundColor: colors.tabBar }]}>
+      <View role="tablist" style={[styles.pill, pillStyle]}>
         {state.routes.map((route, index) => {
           const { title, iconName } = descriptors[route.key].options;
           const isSelected = state.index === index;
@@ -46,26 +45,32 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
           );
         })}
       </View>
-    </View>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  pill: {
+    flexDirection: 'row',
+    height: TAB_BAR_HEIGHT,
+    padding: 4,
     borderRadius: TAB_BAR_HEIGHT / 2,
   },
-  pill: { overflow: 'hidden', borderRadius: TAB_BAR_HEIGHT / 2 },
-  tabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT, paddingHorizontal: 8 },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    borderRadius: 12,
+    borderRadius: TAB_BAR_HEIGHT / 2,
   },
   label: { fontSize: 11, lineHeight: 14 },
   selectedLabel: { fontFamily: FONTS.semiBold },

@@ -9,6 +9,7 @@ import { createServices } from './createServices';
 import IosDateTimePicker from './IosDateTimePicker';
 import * as localNotifications from './localNotifications';
 import { createPushGateway } from './pushGateway';
+import * as screenReader from './screenReader';
 import * as sharing from './sharing';
 import * as tokenStorage from './tokenStorage';
 
@@ -21,6 +22,7 @@ export const DEVICE_ADAPTERS = {
   linking: Linking,
   calendar,
   sharing,
+  screenReader,
   DateTimePicker: Platform.select({ ios: IosDateTimePicker, android: AndroidDateTimePicker }),
   createPushGateway: (connection) => createPushGateway({ ...connection, backgroundFetch }),
 };

@@ -8,7 +8,7 @@ export const ACCOUNT_QUERY_KEY = ['account'];
 
 const STORAGE_KEY = 'nextbay.queries';
 /** Increment when a cached response changes shape. The app then refetches instead of restoring. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 export function createQueryClient() {
   const queryClient = new QueryClient({

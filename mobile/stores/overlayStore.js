@@ -11,6 +11,7 @@ export const useOverlayStore = create(() => ({
   isSheetClosing: false,
   dialog: null,
   snackbar: null,
+  isTabBarVisible: false,
 }));
 
 let nextKey = 0;
@@ -49,6 +50,11 @@ export function removeSheetAndDialog() {
 
 export function showSnackbar(message) {
   useOverlayStore.setState({ snackbar: { message, key: nextKey++ } });
+}
+
+/** The snackbar floats above the tab bar while that is visible. */
+export function setTabBarVisible(isTabBarVisible) {
+  useOverlayStore.setState({ isTabBarVisible });
 }
 
 export function hideSnackbar() {

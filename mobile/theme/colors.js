@@ -41,9 +41,11 @@ export const lightColors = {
   timelineHatch: '#c6c2d3',
   headerTop: 'rgba(191, 177, 224, 0.98)',
   headerBottom: 'rgba(247, 246, 250, 0.86)',
-  tabBar: 'rgba(231, 225, 246, 0.96)',
+  backgroundTransparent: 'rgba(247, 246, 250, 0)',
+  tabBar: '#e8e2f6',
   backdrop: 'rgba(20, 17, 31, 0.52)',
   pressed: 'rgba(81, 45, 168, 0.14)',
+  pressedOnFill: 'rgba(255, 255, 255, 0.24)',
   shadow: 'rgba(47, 39, 106, 0.08)',
 };
 
@@ -66,7 +68,7 @@ export const darkColors = {
   onWarningContainer: '#fde2a7',
   divider: '#37304f',
   outline: '#7d7598',
-  inputFill: '#2b2542',
+  inputFill: '#302949',
   surfaceDisabled: '#2a253c',
   onSurfaceDisabled: '#7d7598',
   inverseSurface: '#f3f0fb',
@@ -78,8 +80,10 @@ export const darkColors = {
   timelineHatch: '#5a5178',
   headerTop: 'rgba(44, 27, 84, 0.98)',
   headerBottom: 'rgba(20, 17, 31, 0.86)',
-  tabBar: 'rgba(42, 35, 68, 0.96)',
+  backgroundTransparent: 'rgba(20, 17, 31, 0)',
+  tabBar: '#2a2344',
   backdrop: 'rgba(5, 3, 12, 0.66)',
   pressed: 'rgba(195, 173, 255, 0.18)',
+  pressedOnFill: 'rgba(29, 17, 69, 0.2)',
   shadow: 'rgba(0, 0, 0, 0.3)',
 };

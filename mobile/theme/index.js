@@ -12,6 +12,7 @@ export const FONTS = {
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, letterSpacing: -0.8 },
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  longTitle: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   heading: { fontFamily: FONTS.semiBold, fontSize: 19, lineHeight: 25 },
   rowTitle: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },

@@ -43,7 +43,7 @@ const MESSAGES = {
   end_in_past: 'That end time has passed. Choose a later one.',
   end_too_far_ahead: `You can share up to ${limits.MAX_DAYS_AHEAD} days ahead.`,
   occurrence_reserved:
-    "A neighbour has reserved your weekly schedule's next day, so it can't be replaced. Change its time or skip that day first.",
+    "A neighbour has reserved your weekly schedule's next day. Change its time or skip that day first.",
   recurrence_rule_not_found: 'This space no longer has a weekly schedule.',
   date_not_scheduled: 'That day is no longer in the schedule.',
 
@@ -59,7 +59,7 @@ const MESSAGES = {
   space_request_limit_reached: `You can have ${limits.MAX_OPEN_SPACE_REQUESTS} open requests. Withdraw one first.`,
 };
 
-const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const DEFAULT_MESSAGE = 'Something went wrong. Try again.';
 
 /** `code` is an error code, or the reason code of one field. */
 export function getMessageForCode(code, details) {

@@ -38,12 +38,21 @@ export function formatInitials(displayName) {
   return (initials[0] + (initials.length > 1 ? initials.at(-1) : '')).toUpperCase();
 }
 
+/** "apt 12", with a no-break space. */
+function formatApartment({ apartment }) {
+  return `apt\u00a0${apartment}`;
+}
+
 /** "Ana Novak · apt 12", for a line of its own. */
 export function formatNeighbourLine(neighbour) {
-  return neighbour ? `${neighbour.displayName} · apt ${neighbour.apartment}` : 'A former neighbour';
+  return neighbour
+    ? `${neighbour.displayName} · ${formatApartment(neighbour)}`
+    : 'A former neighbour';
 }
 
 /** "Ben (apt 4)", for use inside a sentence. */
 export function formatNeighbour(neighbour) {
-  return neighbour ? `${neighbour.displayName} (apt ${neighbour.apartment})` : 'A former neighbour';
+  return neighbour
+    ? `${neighbour.displayName} (${formatApartment(neighbour)})`
+    : 'A former neighbour';
 }

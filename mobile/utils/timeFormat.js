@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import { capitalizeText } from './text';
-import { MINUTE_MS } from './timeSteps';
+import { HOUR_MS, MINUTE_MS } from './timeSteps';
 
 /** @typedef {{ now: number, timeZone: string }} BuildingClock */
 
@@ -83,6 +83,12 @@ export function formatDuration(durationMs) {
     .filter(([, count]) => count > 0)
     .map(([unit, count]) => `${count} ${unit}`)
     .join(' ');
+}
+
+/** "just now", "5 min ago", "2 h ago" or "9 d ago" */
+export function formatAge(time, { now }) {
+  const unitMs = [24 * HOUR_MS, HOUR_MS, MINUTE_MS].find((durationMs) => now - time >= durationMs);
+  return unitMs ? `${formatDuration(Math.floor((now - time) / unitMs) * unitMs)} ago` : 'just now';
 }
 
 /** "New York" for "America/New_York" */

@@ -1,14 +1,15 @@
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 const WINDOW_COLUMNS = [124, 152, 180];
 const WINDOW_ROWS = [44, 68];
 
-/** An apartment building with a parked car and a parking sign. It fills the parent's width. */
+/** An apartment building with a parked car and a parking sign. It shrinks to fit its parent. */
 export default function StreetIllustration() {
   const { colors } = useTheme();
   return (
-    <Svg width="100%" height={140} viewBox="0 0 320 140">
+    <Svg width="100%" height={140} viewBox="0 0 320 140" style={styles.drawing}>
       <Path
         d="M22 134V66l28-20 28 20v68zM70 134V40h50v94zM200 134V54h44v80zM238 134V78l30-20 30 20v56z"
         fill={colors.primaryContainer}
@@ -61,3 +62,5 @@ export default function StreetIllustration() {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ drawing: { maxHeight: '100%' } });

@@ -1,9 +1,4 @@
 const BANNER_DURATION_MS = 5_000;
-const BANNER_STYLE = `
-  position: fixed; top: 4px; left: 60px; right: 116px; max-width: 360px; max-height: 52px;
-  overflow: hidden; padding: 8px 12px; border: 0; border-radius: 14px; cursor: pointer;
-  background: #1f1b2e; color: #fff; font: 12px/16px Inter_600SemiBold; text-align: left;
-`;
 
 /** Stands in for services/localNotifications.js: it records to `device` and draws a banner. */
 export function createBrowserNotifications(device) {
@@ -17,7 +12,7 @@ export function createBrowserNotifications(device) {
     const element = document.createElement('button');
     element.textContent = content.title;
     element.ariaLabel = 'System notification';
-    element.style.cssText = BANNER_STYLE;
+    element.className = 'system-notification';
     element.onclick = () => {
       element.remove();
       device.tapNotification(content);

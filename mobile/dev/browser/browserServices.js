@@ -1,4 +1,6 @@
 // Browser stand-ins for what only a phone has. End-to-end tests read `window.nextbayDevice`.
+import './preview.css';
+
 import { setStringAsync } from 'expo-clipboard';
 
 import { createServices } from '../../services/createServices';
@@ -6,8 +8,10 @@ import { createPushGateway } from '../../services/pushGateway';
 import { showSnackbar } from '../../stores/overlayStore';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createBrowserNotifications } from './browserNotifications';
+import { setFontScale } from './fontScale';
 
 const TOKEN_STORAGE_KEY = 'nextbay.tokens';
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 const tokenStorage = {
   loadTokens: async () => JSON.parse(localStorage.getItem(TOKEN_STORAGE_KEY)),
@@ -39,13 +43,31 @@ async function downloadJsonFile(fileName, json) {
   link.click();
 }
 
+/** A browser has no native animation driver, and react-native-web's fallback is what it needs. */
+function ignoreNativeDriverWarning() {
+  const { warn } = console;
+  console.warn = (message, ...values) => {
+    if (!String(message).startsWith(NATIVE_DRIVER_WARNING)) warn(message, ...values);
+  };
+}
+
+/** A browser has one focus for the keyboard and the screen reader, so a field in use keeps it. */
+function moveFocus(element) {
+  if (element.closest('[aria-modal]').contains(document.activeElement)) return;
+  element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
+
 export function createBrowserServices(apiUrl) {
+  ignoreNativeDriverWarning();
   const device = {
     permissionAnswer: 'granted',
     notifications: [],
     reminders: [],
     sharedTexts: [],
     calendarEvents: [],
+    announcements: [],
+    setFontScale,
     ...window.nextbayDevice,
   };
   window.nextbayDevice = device;
@@ -73,6 +95,7 @@ export function createBrowserServices(apiUrl) {
     linking,
     calendar: { addEvent },
     sharing: { shareText, shareJsonFile: downloadJsonFile },
+    screenReader: { announceMessage: (message) => device.announcements.push(message), moveFocus },
     DateTimePicker: BrowserDateTimePicker,
     createPushGateway: (connection) => createPushGateway({ ...connection, backgroundFetch }),
   });

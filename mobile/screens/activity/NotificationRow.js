@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
@@ -8,8 +7,7 @@ import Touchable from '../../components/Touchable';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { describeNotification } from '../../utils/notificationText';
-import { capitalizeText } from '../../utils/text';
-import { formatDayAndTime } from '../../utils/timeFormat';
+import { formatAge } from '../../utils/timeFormat';
 
 const ICONS = {
   window_opened: 'car-outline',
@@ -24,24 +22,33 @@ const ICONS = {
 };
 
 function NotificationRow({ notification, isUnread }) {
-  const { colors } = useTheme();
   const clock = useBuildingClock();
   const openNotification = useOpenNotification();
   const { title, body } = describeNotification(notification, clock);
-  const receivedTime = capitalizeText(formatDayAndTime(Date.parse(notification.createdAt), clock));
+  const age = formatAge(Date.parse(notification.createdAt), clock);
   return (
     <Touchable
-      aria-label={`${isUnread ? 'Unread, ' : ''}${title}, ${body}, received ${receivedTime}`}
+      aria-label={`${isUnread ? 'Unread, ' : ''}${title}, ${body}, received ${age}`}
       onPress={() => openNotification(notification)}
       style={styles.row}
     >
-      <Avatar icon={ICONS[notification.kind] ?? 'notifications-outline'} />
+      <Avatar
+        icon={ICONS[notification.kind] ?? 'notifications-outline'}
+        size={40}
+        fill={isUnread ? 'primary' : 'primaryContainer'}
+        color={isUnread ? 'onPrimary' : 'primary'}
+      />
       <View style={styles.texts}>
         <AppText variant={isUnread ? 'rowTitle' : 'body'}>{title}</AppText>
-        <AppText variant="secondary">{body}</AppText>
-        <AppText variant="caption">{receivedTime}</AppText>
+        <View style={styles.details}>
+          <AppText variant="secondary" style={styles.body}>
+            {body}
+          </AppText>
+          <AppText variant="caption" style={styles.age}>
+            {age}
+          </AppText>
+        </View>
       </View>
-      {isUnread && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
     </Touchable>
   );
 }
@@ -51,5 +58,7 @@ export default memo(NotificationRow);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
   texts: { flex: 1, gap: 2 },
-  dot: { width: 10, height: 10, marginTop: 6, borderRadius: 5 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  body: { flexShrink: 1 },
+  age: { marginLeft: 'auto' },
 });

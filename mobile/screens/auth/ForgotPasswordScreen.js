@@ -18,10 +18,11 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   return (
     <FormScreen
       title="Forgot password"
-      introduction="We'll e-mail you a code, with which you can choose a new password."
+      icon="mail-outline"
+      introduction="We'll e-mail you a code, so that you can choose a new password."
+      action={<SubmitButton label="Send code" {...form.submitProps} />}
     >
       <EmailField {...form.getFieldProps('email')} />
-      <SubmitButton label="Send code" {...form.submitProps} />
     </FormScreen>
   );
 }

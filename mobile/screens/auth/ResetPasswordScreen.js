@@ -38,9 +38,10 @@ export default function ResetPasswordScreen({ route }) {
   return (
     <FormScreen
       title="Choose a new password"
+      icon="lock-closed-outline"
       introduction={`If ${email} has an account, a code is on its way. It works for ${limits.RESET_CODE_LIFETIME_MINUTES} minutes.`}
       hasUnsavedInput={form.isDirty}
-      footer={
+      link={
         <WriteButton
           isCompact
           label="Send a new code"
@@ -49,6 +50,7 @@ export default function ResetPasswordScreen({ route }) {
           onPress={resendCode}
         />
       }
+      action={<SubmitButton label="Change password" {...form.submitProps} />}
     >
       <TextField
         label="Code from the e-mail"
@@ -57,7 +59,6 @@ export default function ResetPasswordScreen({ route }) {
         {...form.getFieldProps('resetCode')}
       />
       <PasswordField isNew label="New password" {...form.getFieldProps('password')} />
-      <SubmitButton label="Change password" {...form.submitProps} />
     </FormScreen>
   );
 }

@@ -24,7 +24,7 @@ export default function SignUpScreen({ navigation }) {
       title="Create an account"
       introduction="Nextbay is free. Your neighbours see only your name and apartment."
       hasUnsavedInput={form.isDirty}
-      footer={
+      link={
         <Button
           isCompact
           label="What Nextbay stores"
@@ -33,11 +33,11 @@ export default function SignUpScreen({ navigation }) {
           onPress={() => navigation.navigate('Privacy')}
         />
       }
+      action={<SubmitButton label="Sign up" {...form.submitProps} />}
     >
       <ProfileFields form={form} />
       <EmailField {...form.getFieldProps('email')} />
       <PasswordField isNew {...form.getFieldProps('password')} />
-      <SubmitButton label="Sign up" {...form.submitProps} />
     </FormScreen>
   );
 }

@@ -29,7 +29,7 @@ export default function SpaceRequestSheet() {
     <BottomSheet
       leading={<Avatar icon="hand-left-outline" size={54} />}
       title="Ask for a space"
-      subtitle="We'll tell you as soon as one is free"
+      subtitle="We'll say when one is free"
       isSubmitting={createRequest.isPending}
       footer={
         <SubmitButton

@@ -32,7 +32,7 @@ export default function BuildingScreen({ navigation }) {
   return (
     <TabScreen
       title={building.name}
-      subtitle={subtitle}
+      subtitle={subtitle || 'Your building'}
       action={
         <Button
           isCompact
@@ -63,7 +63,6 @@ export default function BuildingScreen({ navigation }) {
       }
       footer={isLongList ? null : settings}
     >
-      {isLongList && settings}
       {isLongList && (
         <SearchField
           label="Search members"
@@ -72,6 +71,7 @@ export default function BuildingScreen({ navigation }) {
           onChangeText={setSearchText}
         />
       )}
+      {isLongList && searchText === '' && settings}
     </TabScreen>
   );
 }

@@ -11,10 +11,12 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import InviteCodeText from '../../components/InviteCodeText';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScrollScreen from '../../components/ScrollScreen';
+import Title from '../../components/Title';
 import WriteButton from '../../components/WriteButton';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountQuery } from '../../hooks/account';
 import { useIsAdmin, useRegenerateCodeMutation } from '../../hooks/buildings';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useBuilding } from '../../stores/buildingStore';
 import { openDialog } from '../../stores/overlayStore';
 import { RADII } from '../../theme';
@@ -25,6 +27,7 @@ export default function InviteScreen({ navigation, route }) {
   const { colors } = useTheme();
   const { sharing } = useServices();
   const building = useBuilding();
+  const isCompact = useIsCompactWindow();
   const isAdmin = useIsAdmin();
   const accountQuery = useAccountQuery();
   const regenerateCode = useRegenerateCodeMutation();
@@ -52,9 +55,7 @@ export default function InviteScreen({ navigation, route }) {
     <ScrollScreen header={<BackHeader title="Invite neighbours" />}>
       <OfflineBanner query={accountQuery} />
       <View style={styles.introduction}>
-        <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
-          {isNewBuilding ? `${name} is ready` : name}
-        </AppText>
+        <Title text={isNewBuilding ? `${name} is ready` : name} align="center" />
         <AppText color="onSurfaceVariant" align="center">
           Only people with this code can see your building and its spaces.
         </AppText>
@@ -68,7 +69,7 @@ export default function InviteScreen({ navigation, route }) {
         >
           <QRCode
             value={buildInviteLink(inviteCode)}
-            size={196}
+            size={isCompact ? 148 : 196}
             quietZone={16}
             color={colors.brandNavy}
             backgroundColor={colors.onBrand}
@@ -83,10 +84,10 @@ export default function InviteScreen({ navigation, route }) {
           onPress={() => sharing.shareText(buildInviteMessage(building)).catch(reportFailure)}
         />
         <Button label="Copy code" icon="copy-outline" variant="tonal" onPress={copyCode} />
+        {isNewBuilding && <Button label="Done" variant="outlined" onPress={navigation.goBack} />}
         {isAdmin && (
           <WriteButton label="Regenerate code" variant="text" onPress={confirmRegeneration} />
         )}
-        {isNewBuilding && <Button label="Done" variant="outlined" onPress={navigation.goBack} />}
       </View>
     </ScrollScreen>
   );

@@ -9,7 +9,7 @@ export default function LeaveBuildingDialog({ building, isAdmin, isLastMember })
     return (
       <Dialog
         title="Hand over the admin role first"
-        message="A building needs an admin. Tap a member and choose “Make admin”, and then you can leave."
+        message="Tap a member and choose “Make admin”. Then you can leave."
         dismissLabel="OK"
       />
     );

@@ -48,7 +48,7 @@ export default function TimeZoneScreen({ navigation }) {
     return (
       <Row
         title={formatTimeZone(timeZone)}
-        detail={timeZone}
+        detail={timeZone.split('/').slice(0, -1).map(formatTimeZone).join(', ')}
         value={isCurrent ? 'Current' : undefined}
         isEmphasized={isCurrent}
         onPress={isCurrent ? undefined : () => confirmTimeZone(timeZone)}
@@ -72,7 +72,7 @@ export default function TimeZoneScreen({ navigation }) {
         <EmptyState
           illustration={<IconIllustration icon="globe-outline" />}
           title="No time zone found"
-          message="Try the capital, or the largest city near you."
+          message="Try the largest city near you."
         />
       }
     >

@@ -14,7 +14,7 @@ import { formatPeriodTitle } from '../../utils/timeFormat';
 import { parsePeriod } from '../../utils/timeSteps';
 import ShareSheet from './ShareSheet';
 
-const MIN_SUMMARY_WIDTH = 160;
+const MIN_SUMMARY_WIDTH = 200;
 
 function NeighbourRequestCard({ request, spaces }) {
   const clock = useBuildingClock();
@@ -33,7 +33,7 @@ function NeighbourRequestCard({ request, spaces }) {
       );
     } else {
       const message =
-        'A space is shared for one period at a time. Use “Change time” to cover this request, or offer once your current share is over.';
+        'Use “Change time” to cover this request, or offer once your current share is over.';
       openDialog(<Dialog title="Already shared" message={message} dismissLabel="OK" />);
     }
   }
@@ -53,6 +53,7 @@ function NeighbourRequestCard({ request, spaces }) {
         aria-label={`Offer to ${requester.displayName}`}
         variant="tonal"
         onPress={offerSpace}
+        style={styles.button}
       />
     </Card>
   );
@@ -65,8 +66,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 8,
   },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  // The button grows only once it has wrapped to a row of its own.
+  button: { flexGrow: 1 },
+  summary: { flexGrow: 1000, flexShrink: 1 },
 });

@@ -84,6 +84,7 @@ export default function ScheduleSection({ space }) {
             />
           )}
           <Row
+            isAction
             icon={rule.isPaused ? 'play-outline' : 'pause-outline'}
             title={rule.isPaused ? 'Resume schedule' : 'Pause schedule'}
             isDisabled={isOffline}

@@ -46,7 +46,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
     renderDialog: ({ displacedDates }) => (
       <ConfirmDialog
         title="Replace scheduled days?"
-        message="This share takes the place of these days of your weekly schedule, which resumes afterwards."
+        message="This share replaces the days below. Your weekly schedule resumes afterwards."
         confirmLabel="Replace and share"
         confirmVariant="primary"
         onConfirm={() => shareSpace(displacedDates)}
@@ -65,9 +65,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
       leading={<SpaceBadge label={space.label} />}
       title={`Share ${space.label}`}
       subtitle={
-        requester
-          ? `Asked for by ${formatNeighbour(requester)}`
-          : 'Neighbours can reserve it meanwhile'
+        requester ? `Asked for by ${formatNeighbour(requester)}` : 'Lend it while you are away'
       }
       isSubmitting={submitProps.isLoading}
       footer={

@@ -9,6 +9,12 @@ import { openDialog } from '../../stores/overlayStore';
 import { formatIsoDate } from '../../utils/timeFormat';
 import ReservationWarningDialog from './ReservationWarningDialog';
 
+const OCCURRENCE_ROW_PROPS = {
+  scheduled: { icon: 'calendar-outline', value: 'Skip' },
+  skipped: { icon: 'remove-circle-outline', value: 'Skipped' },
+  covered: { icon: 'key-outline', value: 'In another share' },
+};
+
 export default function SkipDaySheet({ spaceId }) {
   const isOffline = useIsOffline();
   const skipOccurrence = useSkipOccurrenceMutation();
@@ -35,18 +41,17 @@ export default function SkipDaySheet({ spaceId }) {
   return (
     <BottomSheet
       title="Skip a day"
-      subtitle="Choose a day on which you need the space"
+      subtitle="When do you need the space?"
       footer={isOffline && <OfflineHint />}
     >
       <RowGroup fill="background">
-        {occurrences.map(({ occurrenceDate, isSkipped }) => (
+        {occurrences.map(({ occurrenceDate, state }) => (
           <Row
             key={occurrenceDate}
-            icon={isSkipped ? 'remove-circle-outline' : 'calendar-outline'}
             title={formatIsoDate(occurrenceDate)}
-            value={isSkipped ? 'Skipped' : 'Skip'}
+            {...OCCURRENCE_ROW_PROPS[state]}
             isDisabled={isOffline}
-            onPress={isSkipped ? undefined : () => confirmSkip(occurrenceDate)}
+            onPress={state === 'scheduled' ? () => confirmSkip(occurrenceDate) : undefined}
           />
         ))}
       </RowGroup>

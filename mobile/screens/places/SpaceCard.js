@@ -94,4 +94,4 @@ function SpaceCard({ space, isLinked = false }) {
 
 export default memo(SpaceCard);
 
-const styles = StyleSheet.create({ link: { borderRadius: RADII.tile } });
+const styles = StyleSheet.create({ link: { margin: -6, padding: 6, borderRadius: RADII.card } });

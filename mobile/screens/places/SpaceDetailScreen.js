@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import BackHeader from '../../components/BackHeader';
 import BuildingTimeNote from '../../components/BuildingTimeNote';
 import Button from '../../components/Button';
@@ -11,7 +13,11 @@ import RowGroup from '../../components/RowGroup';
 import ScrollScreen from '../../components/ScrollScreen';
 import Section from '../../components/Section';
 import { useFocusPolling } from '../../hooks/apiQueries';
-import { useSpaceReservationsQuery, useSpacesQuery } from '../../hooks/spaces';
+import {
+  useDeleteSpaceMutation,
+  useSpaceReservationsQuery,
+  useSpacesQuery,
+} from '../../hooks/spaces';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { formatPastStatus, groupReservations } from '../../utils/reservationGroups';
 import ScheduleSection from './ScheduleSection';
@@ -31,9 +37,22 @@ export default function SpaceDetailScreen({ navigation, route }) {
   const { now } = useBuildingClock();
   const polling = useFocusPolling();
   const spacesQuery = useSpacesQuery(polling);
-  const space = spacesQuery.data?.find(({ id }) => id === spaceId);
-  const historyQuery = useSpaceReservationsQuery(spaceId, { ...polling, enabled: Boolean(space) });
+  const liveSpace = spacesQuery.data?.find(({ id }) => id === spaceId);
+  const historyQuery = useSpaceReservationsQuery(spaceId, {
+    ...polling,
+    enabled: Boolean(liveSpace),
+  });
+  const deletion = useDeleteSpaceMutation();
+  // A space that the user deletes here stays on the screen until the screen has closed.
+  const [deletedSpace, setDeletedSpace] = useState(null);
+  const space = liveSpace ?? (deletion.isError ? null : deletedSpace);
   const header = <BackHeader title="Your space" />;
+
+  async function deleteSpace() {
+    setDeletedSpace(space);
+    await deletion.mutateAsync({ id: spaceId });
+    navigation.goBack();
+  }
 
   if (!space) {
     return (
@@ -91,7 +110,7 @@ export default function SpaceDetailScreen({ navigation, route }) {
         </Section>
       )}
       <ScheduleSection space={space} />
-      <SpaceSettingsSection space={space} onDeleted={navigation.goBack} />
+      <SpaceSettingsSection space={space} onDelete={deleteSpace} />
     </ListScreen>
   );
 }

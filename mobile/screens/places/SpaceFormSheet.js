@@ -36,8 +36,9 @@ export default function SpaceFormSheet({ space }) {
         {...form.getFieldProps('label')}
       />
       <TextField
+        multiline
         label="Note (optional)"
-        hint="How to find it, or anything a driver should know."
+        hint="Helps a driver find the space."
         {...form.getFieldProps('note')}
       />
     </BottomSheet>

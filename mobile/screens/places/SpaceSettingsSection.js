@@ -3,14 +3,12 @@ import Dialog from '../../components/Dialog';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
-import { useDeleteSpaceMutation } from '../../hooks/spaces';
 import { useIsOffline } from '../../stores/connectionStore';
 import { openDialog, openSheet } from '../../stores/overlayStore';
 import SpaceFormSheet from './SpaceFormSheet';
 
-export default function SpaceSettingsSection({ space, onDeleted }) {
+export default function SpaceSettingsSection({ space, onDelete }) {
   const isOffline = useIsOffline();
-  const deleteSpace = useDeleteSpaceMutation();
 
   function explainBlockedDeletion() {
     const remedy = space.recurrenceRule
@@ -32,7 +30,7 @@ export default function SpaceSettingsSection({ space, onDeleted }) {
         message="It is removed from your places. Neighbours who have parked there keep it in their history."
         confirmLabel="Delete space"
         successMessage={`${space.label} deleted`}
-        onConfirm={() => deleteSpace.mutateAsync({ id: space.id }).then(() => onDeleted())}
+        onConfirm={onDelete}
       />,
     );
   }

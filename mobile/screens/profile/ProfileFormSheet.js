@@ -19,7 +19,7 @@ export default function ProfileFormSheet({ user }) {
   return (
     <BottomSheet
       title="Edit profile"
-      subtitle="This is all that your neighbours see"
+      subtitle="All that your neighbours see"
       hasUnsavedInput={form.isDirty}
       isSubmitting={form.submitProps.isLoading}
       footer={<SubmitButton label="Save" {...form.submitProps} />}

@@ -34,7 +34,10 @@ export default function ProfileScreen({ navigation }) {
           {user.displayName}
         </AppText>
         <AppText variant="secondary" align="center">
-          Apartment {user.apartment} · {user.email}
+          Apartment {user.apartment}
+        </AppText>
+        <AppText variant="secondary" align="center">
+          {user.email}
         </AppText>
       </View>
       <RowGroup>
@@ -54,6 +57,7 @@ export default function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('Privacy')}
           />
           <Row
+            isAction
             icon="download-outline"
             title="Download my data"
             isDisabled={isOffline}
@@ -65,6 +69,7 @@ export default function ProfileScreen({ navigation }) {
       <Section title="Account">
         <RowGroup>
           <Row
+            isAction
             icon="log-out-outline"
             title="Sign out"
             isLoading={signOut.isPending}

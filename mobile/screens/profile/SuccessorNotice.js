@@ -2,15 +2,11 @@ import Notice from '../../components/Notice';
 import { useMembersQuery } from '../../hooks/buildings';
 import { formatNeighbour } from '../../utils/text';
 
-function compareSeniority(a, b) {
-  return Date.parse(a.joinedAt) - Date.parse(b.joinedAt) || a.userId.localeCompare(b.userId);
-}
-
 /** Tells an admin what happens to the building when their account is deleted. */
 export default function SuccessorNotice({ buildingName }) {
   const members = useMembersQuery().data;
   if (!members) return <Notice message="The longest-standing member becomes the admin." />;
-  const [successor] = members.filter((member) => member.role !== 'admin').sort(compareSeniority);
+  const successor = members.find((member) => member.isSuccessor);
   return (
     <Notice
       message={

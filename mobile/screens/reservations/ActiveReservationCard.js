@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import OfflineHint from '../../components/OfflineHint';
 import { canFitOnBadge } from '../../components/SpaceBadge';
+import { getTitleVariant } from '../../components/Title';
 import WriteButton from '../../components/WriteButton';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { openDialog, openSheet } from '../../stores/overlayStore';
@@ -42,9 +43,9 @@ function ActiveReservationCard({ reservation }) {
               Yours until {formatTime(endAt, clock)}
             </AppText>
             <AppText
-              variant={canFitOnBadge(space.label) ? 'display' : 'title'}
+              variant={canFitOnBadge(space.label) ? 'display' : getTitleVariant(space.label)}
               color="onBrand"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.5}
             >
               {space.label}
             </AppText>
@@ -118,7 +119,8 @@ const styles = StyleSheet.create({
   secondaryActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'space-evenly',
     marginTop: -8,
+    marginHorizontal: -16,
   },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -6,7 +5,6 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import WriteButton from '../../components/WriteButton';
 import { useDismissNotificationMutation } from '../../hooks/notifications';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { RADII } from '../../theme';
 import { reportFailure } from '../../utils/feedback';
@@ -17,7 +15,6 @@ export default function ReservationAlert({ notification }) {
   const { colors } = useTheme();
   const dismissal = useDismissNotificationMutation();
   const { title, body } = describeNotification(notification, useBuildingClock());
-  useAnnouncement(useIsFocused() && `${title}. ${body}`);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.errorContainer }]}>
       <Avatar icon="car" fill="error" color="onError" />

@@ -1,15 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import ListScreen from '../../components/ListScreen';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryPlaceholder from '../../components/QueryPlaceholder';
+import Title, { isLongTitle } from '../../components/Title';
 import { useFocusPolling } from '../../hooks/apiQueries';
 import { useNotificationsQuery } from '../../hooks/notifications';
 import AccountHeader from './AccountHeader';
 import ActivityButton from './ActivityButton';
 import ReservationAlert from './ReservationAlert';
+
+const MAX_INLINE_ACTION_FONT_SCALE = 1.2;
 
 /**
  * The frame of the four tabs: header, banners and title above a ListScreen.
@@ -30,6 +33,8 @@ export default function TabScreen({
   const notifications = useNotificationsQuery(useFocusPolling()).data ?? [];
   const unreadCount = notifications.filter((notification) => !notification.isRead).length;
   const alerts = notifications.filter((notification) => notification.needsDismissal);
+  const { fontScale } = useWindowDimensions();
+  const isActionBelow = fontScale > MAX_INLINE_ACTION_FONT_SCALE || isLongTitle(title);
   const hasData = query.data !== undefined;
   return (
     <ListScreen
@@ -44,6 +49,7 @@ export default function TabScreen({
         hasData ? emptyState : <QueryPlaceholder query={query} skeletonShape={skeletonShape} />
       }
       footer={footer}
+      scrollResetKey={alerts[0]?.id}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       {alerts.map((notification) => (
@@ -52,12 +58,11 @@ export default function TabScreen({
       <OfflineBanner query={query} />
       <View>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
-            {title}
-          </AppText>
-          {action && <View style={styles.action}>{action}</View>}
+          <Title text={title} style={styles.title} />
+          {action && !isActionBelow && <View style={styles.action}>{action}</View>}
         </View>
         <AppText variant="secondary">{subtitle}</AppText>
+        {action && isActionBelow && <View style={styles.actionBelow}>{action}</View>}
       </View>
       {children}
     </ListScreen>
@@ -67,7 +72,6 @@ export default function TabScreen({
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 8,
@@ -76,4 +80,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, paddingVertical: 2 },
   // The button's touch target is taller than its pill and must not push the subtitle down.
   action: { marginVertical: -5 },
+  actionBelow: { alignItems: 'flex-start', marginTop: 4 },
 });

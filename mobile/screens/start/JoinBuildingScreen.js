@@ -22,19 +22,21 @@ export default function JoinBuildingScreen() {
   return (
     <FormScreen
       title="Join with code"
+      icon="key-outline"
       introduction="Any neighbour who uses Nextbay can give you your building's code."
+      action={<SubmitButton label="Join building" {...form.submitProps} />}
     >
       <TextField
         autoFocus
         label="Invitation code"
-        hint={`${limits.INVITE_CODE_LENGTH} letters and digits, in upper or lower case.`}
+        hint={`${limits.INVITE_CODE_LENGTH} letters and digits.`}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.4}
         style={styles.code}
         {...form.getFieldProps('inviteCode')}
       />
-      <SubmitButton label="Join building" {...form.submitProps} />
     </FormScreen>
   );
 }

@@ -16,7 +16,7 @@ export default function JoinLinkDialog({ inviteCode }) {
   return (
     <ConfirmDialog
       title="Join this building?"
-      message="You opened an invitation with this code. The building's members will see your name and apartment."
+      message="Its members will see your name and apartment."
       confirmLabel="Join building"
       confirmVariant="primary"
       dismissLabel="Not now"

@@ -19,15 +19,16 @@ export default function RegisterBuildingScreen() {
   return (
     <FormScreen
       title="Register building"
+      icon="business-outline"
       introduction="You need nobody's approval. You become the admin and get a code to pass on."
       hasUnsavedInput={form.isDirty}
+      action={<SubmitButton label="Register" {...form.submitProps} />}
     >
       <BuildingFields form={form} />
       <InfoLine
         icon="globe-outline"
         text={`Time zone: ${formatTimeZone(timeZone)}. You can change it later.`}
       />
-      <SubmitButton label="Register" {...form.submitProps} />
     </FormScreen>
   );
 }

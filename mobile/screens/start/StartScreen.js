@@ -9,7 +9,9 @@ import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScrollScreen from '../../components/ScrollScreen';
 import Summary from '../../components/Summary';
+import Title from '../../components/Title';
 import { useAccountQuery } from '../../hooks/account';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useBuildingStore } from '../../stores/buildingStore';
 import { openDialog } from '../../stores/overlayStore';
 import AccountHeader from '../shell/AccountHeader';
@@ -31,6 +33,7 @@ const ACTIONS = [
 ];
 
 export default function StartScreen({ navigation }) {
+  const isCompact = useIsCompactWindow();
   const accountQuery = useAccountQuery();
   const formerBuildingName = useBuildingStore((state) => state.formerBuildingName);
   const pendingInviteCode = useBuildingStore((state) => state.pendingInviteCode);
@@ -51,14 +54,12 @@ export default function StartScreen({ navigation }) {
         />
       )}
       <View style={styles.introduction}>
-        <View aria-hidden style={styles.illustration}>
+        <View aria-hidden style={[styles.illustration, isCompact && styles.compactIllustration]}>
           <StreetIllustration />
         </View>
-        <AppText role="heading" variant="title" align="center">
-          Find your building
-        </AppText>
+        <Title text="Find your building" align="center" />
         <AppText color="onSurfaceVariant" align="center">
-          Neighbours lend each other their parking spaces on Nextbay, for free.
+          Neighbours lend each other their parking spaces, for free.
         </AppText>
       </View>
       <View style={styles.actions}>
@@ -87,5 +88,6 @@ export default function StartScreen({ navigation }) {
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingHorizontal: 8 },
   illustration: { marginBottom: 12 },
+  compactIllustration: { height: 72, marginBottom: 0 },
   actions: { gap: 12 },
 });

@@ -57,7 +57,7 @@ describe('a reservation from 22:00 to 02:00, viewed at 00:30', () => {
     await openTab('My places');
 
     expect(
-      await screen.findByRole('button', { name: /Reserved by Ben \(apt 4\), Until 02:00/ }),
+      await screen.findByRole('button', { name: /Reserved by Ben \(apt\s4\), Until 02:00/ }),
     ).toBeOnTheScreen();
   });
 });

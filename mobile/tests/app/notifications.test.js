@@ -80,8 +80,8 @@ describe('permission', () => {
 describe('events', () => {
   test.each([
     ['emitWindowOpened', 'Space P-3 is free until 17:00'],
-    ['emitReservationCreated', 'Ana (apt 12) reserved P-3'],
-    ['emitReservationCancelled', 'Ana (apt 12) cancelled a reservation of P-3'],
+    ['emitReservationCreated', 'Ana (apt\u00a012) reserved P-3'],
+    ['emitReservationCancelled', 'Ana (apt\u00a012) cancelled a reservation of P-3'],
     ['emitReservationVoided', 'Move your car'],
   ])('%s shows the notification "%s"', async (methodName, title) => {
     const { pushGateway } = await launchMemberApp(createFakeServer());

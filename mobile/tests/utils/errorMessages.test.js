@@ -25,7 +25,7 @@ test.each(USER_FACING_CODES)('%s has a message of its own', (code) => {
 });
 
 test.each([...DEFECT_CODES, 'code_of_a_newer_server'])('%s gets the general message', (code) => {
-  expect(describeError({ code })).toBe('Something went wrong. Please try again.');
+  expect(describeError({ code })).toBe('Something went wrong. Try again.');
 });
 
 test.each([
@@ -33,7 +33,7 @@ test.each([
   ['reservation_conflict', 'Just taken', {}],
   ['end_too_far_ahead', '14 days', {}],
   ['reservation_limit_reached', '2 reservations', {}],
-  ['space_label_taken', 'Ana (apt 12)', { owner: ANA }],
+  ['space_label_taken', 'Ana (apt\u00a012)', { owner: ANA }],
   ['join_locked', '10 minutes', { retryAfterSeconds: 600 }],
   ['rate_limited', '1 minute.', { retryAfterSeconds: 5 }],
 ])('%s says "%s"', (code, expectedText, details) => {

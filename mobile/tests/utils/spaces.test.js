@@ -71,12 +71,12 @@ test.each([
   [{ title: 'Idle' }, 'idle', null],
   [{ title: 'Shared until 17:00', detail: 'Idle, no reservations' }, 'shared', createOwnedWindow()],
   [
-    { detail: 'Next: Ben (apt 4), 14:00' },
+    { detail: 'Next: Ben (apt\u00a04), 14:00' },
     'shared',
     createOwnedWindow({ reservations: [createReservation({ start: '14:00', end: '16:00' })] }),
   ],
   [
-    { title: 'Reserved by Ben (apt 4)' },
+    { title: 'Reserved by Ben (apt\u00a04)' },
     'reserved',
     createOwnedWindow({ reservations: [createReservation()] }),
   ],

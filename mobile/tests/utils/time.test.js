@@ -2,6 +2,7 @@ import { Settings } from 'luxon';
 
 import { formatSchedule } from '../../utils/schedule';
 import {
+  formatAge,
   formatDuration,
   formatIsoDate,
   formatTime,
@@ -116,4 +117,13 @@ test('buildTimelineSegments covers the period with selected, free and taken time
     { kind: 'taken', ...createPeriod('13:00', '15:00') },
     { kind: 'free', ...createPeriod('15:00', '17:00') },
   ]);
+});
+
+test.each([
+  ['10:08', 'just now'],
+  ['09:09', '59 min ago'],
+  ['07:30', '2 h ago'],
+  ['2027-01-04T08:00', '9 d ago'],
+])('at 10:08 formatAge shows %s as "%s"', (time, expected) => {
+  expect(formatAge(parseTime(time), createClock())).toBe(expected);
 });
