@@ -4,9 +4,9 @@ const { Phone } = require('./phone');
 const { TestServer } = require('./server');
 const { parseLocalTime } = require('./times');
 
-// Chromium logs each refused request, and react-native-web reports what a browser lacks.
+// Chromium logs each refused request, and a haptic tap before the first click.
 const BROWSER_MESSAGE_PATTERN =
-  /Failed to load resource|WebSocket connection to|navigator\.vibrate|`useNativeDriver` is not supported/;
+  /Failed to load resource|WebSocket connection to|navigator\.vibrate/;
 
 const test = baseTest.extend({
   workerServer: [

@@ -32,9 +32,13 @@ class Network {
     );
   }
 
-  failRequests(request, { status = 500, code = 'internal_error' } = {}) {
-    const json = { code, message: `${request} fails in this test` };
-    return this.interceptRequests(request, (route) => route.fulfill({ status, json }));
+  failRequests(request, failure) {
+    return this.interceptRequests(request, (route) => this.failRoute(route, failure));
+  }
+
+  failRoute(route, { status = 500, code = 'internal_error' } = {}) {
+    const message = `${describeRequest(route.request())} fails in this test`;
+    return route.fulfill({ status, json: { code, message } });
   }
 
   /** Holds the next matching request. The returned function waits for it and returns its route. */

@@ -90,13 +90,16 @@ class Phone {
     await this.tapButton('Done');
   }
 
-  /** Reads what the stand-ins recorded: notifications, reminders, sharedTexts or calendarEvents. */
+  /** Reads what the stand-ins recorded, such as notifications, reminders or announcements. */
   readDeviceRecord(name) {
     return this.page.evaluate((key) => window.nextbayDevice[key], name);
   }
 
+  /** Like Playwright's locators, it reads a no-break space as a space. */
   async readNotificationTitles() {
-    return (await this.readDeviceRecord('notifications')).map(({ title }) => title);
+    return (await this.readDeviceRecord('notifications')).map(({ title }) =>
+      title.replaceAll('\u00a0', ' '),
+    );
   }
 
   waitForNotification(title) {
@@ -105,10 +108,11 @@ class Phone {
 
   async tapNotification(title) {
     await this.waitForNotification(title);
+    const index = (await this.readNotificationTitles()).indexOf(title);
     const notifications = await this.readDeviceRecord('notifications');
     await this.page.evaluate(
       (notification) => window.nextbayDevice.tapNotification(notification),
-      notifications.find((notification) => notification.title === title),
+      notifications[index],
     );
   }
 
@@ -127,6 +131,17 @@ class Phone {
       (userId) => localStorage.getItem('nextbay.notificationCursor')?.includes(userId),
       user.id,
     );
+  }
+
+  /** Opens My places with a malformed response, and silences React's log of the error. */
+  async causeRenderError() {
+    await this.page.evaluate(() => {
+      console.error = () => {};
+    });
+    await this.network.interceptRequests('GET /spaces', (route) =>
+      route.fulfill({ json: [{ id: 'malformed' }] }),
+    );
+    await this.openTab('My places');
   }
 
   async restartApp() {

@@ -73,8 +73,8 @@ class TestServer {
   }
 }
 
-function generateEmail() {
-  return `user-${randomBytes(4).toString('hex')}@example.com`;
+function generateEmail(domain = 'example.com') {
+  return `user-${randomBytes(4).toString('hex')}@${domain}`;
 }
 
 module.exports = { PASSWORD, TestServer, generateEmail };

@@ -128,14 +128,7 @@ test('a render error shows the recovery screen, which restarts the app', async (
   openPhone,
 }) => {
   const phone = await openPhone(neighbour);
-  // React logs the error that this test causes.
-  await phone.page.evaluate(() => {
-    console.error = () => {};
-  });
-  await phone.network.interceptRequests('GET /spaces', (route) =>
-    route.fulfill({ json: [{ id: 'malformed' }] }),
-  );
-  await phone.openTab('My places');
+  await phone.causeRenderError();
   await expect(phone.getHeading('Something went wrong')).toBeVisible();
 
   await phone.network.restoreServer();

@@ -89,12 +89,12 @@ test.describe('ending early', () => {
     const phone = await openPhone(owner);
     await phone.openTab('My places');
     await phone.tapButton('End sharing, P-3');
-    await expect(phone.getDialog()).toContainText(/Ben \(apt 4\).*10:00 – 12:00/);
+    await expect(phone.getDialog()).toContainText(/Ben \(apt\s4\).*10:00 – 12:00/);
 
     await otherNeighbour.reserveWindow(openWindow, { start: '14:00', end: '15:00' });
     await phone.tapButton('End sharing');
 
-    await expect(phone.getDialog()).toContainText(/Chloé \(apt 7\).*14:00 – 15:00/);
+    await expect(phone.getDialog()).toContainText(/Chloé \(apt\s7\).*14:00 – 15:00/);
     expect(await otherNeighbour.listReservations()).toMatchObject([{ status: 'active' }]);
     await phone.tapButton('End sharing');
     await expect(phone.getButton('P-3, Idle')).toBeVisible();
@@ -120,6 +120,22 @@ test.describe('ending early', () => {
     await phone.openTab('Available');
     await expect(phone.getHeading('Available')).toBeVisible();
     await expect(phone.getText('Move your car')).toBeHidden();
+  });
+
+  test('"Move your car" comes into view in a scrolled list', async ({
+    owner,
+    neighbour,
+    openWindow,
+    reservation,
+    openPhone,
+  }) => {
+    for (const number of '123456789') await owner.shareNewSpace(`G-${number}`);
+    const phone = await openPhone(neighbour);
+    await phone.getButton('G-9').scrollIntoViewIfNeeded();
+
+    await owner.endWindow(openWindow, [reservation]);
+
+    await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   });
 
   test('the holder of a running reservation gets an e-mail', async ({

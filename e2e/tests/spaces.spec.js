@@ -68,6 +68,25 @@ test("a deleted space leaves the list and stays in a neighbour's history", async
   ]);
 });
 
+test('a space stays behind its dialog until the deletion is complete', async ({
+  owner,
+  space,
+  openPhone,
+}) => {
+  const phone = await openPhone(owner);
+  await phone.restartWithSilentSocket();
+  await phone.openSpaceDetail(space.label);
+  await phone.waitUntilStored(space.note);
+  await phone.tapButton('Delete space');
+  await phone.network.holdNextRequest('GET /me');
+
+  await phone.tapButton('Delete space');
+  await expect.poll(() => phone.readStorage()).not.toContain(space.note);
+
+  await expect(phone.getDialog()).toBeVisible();
+  expect(await phone.page.getByText('This space was deleted').count()).toBe(0);
+});
+
 test('a scheduled window blocks deleting its space', async ({ owner, space, openPhone }) => {
   await owner.shareSpace(space, { start: '14:00' });
   const phone = await openPhone(owner);
@@ -95,7 +114,7 @@ test("a space's detail names its current, upcoming and recent holders", async ({
 
   await phone.openSpaceDetail('P-3');
 
-  await expect(phone.getText(/^(Parked now|Upcoming|Recent)$| · apt |^Today /)).toHaveText([
+  await expect(phone.getText(/^(Parked now|Upcoming|Recent)$| · apt\s|^Today /)).toHaveText([
     'Parked now',
     'Chloé · apt 7',
     'Today 11:00 – 13:00',

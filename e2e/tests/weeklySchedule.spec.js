@@ -70,6 +70,17 @@ test('skipping a reserved day names its holder and moves on to the next day', as
   expect(await neighbour.listReservations()).toMatchObject([{ status: 'voided' }]);
 });
 
+test('a day inside a longer share cannot be skipped', async ({ owner, space, openPhone }) => {
+  await owner.changeWindowEnd(await owner.setSchedule(space), '2027-01-14 20:00');
+  const phone = await openPhone(owner);
+  await phone.openSpaceDetail('P-3');
+
+  await phone.tapButton('Skip a day');
+
+  await expect(phone.getText('In another share')).toBeVisible();
+  await expect(phone.getButton('Thu 14 Jan')).toBeHidden();
+});
+
 test('a paused schedule shares nothing until it is resumed', async ({
   admin,
   owner,
