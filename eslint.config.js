@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Forbids each directory of the app to import from the listed ones. */
@@ -12,7 +12,7 @@ function restrictImports(forbiddenByDirectory) {
 
 const IMPORT_ZONES = restrictImports({
   api: ['components', 'context', 'hooks', 'navigation', 'screens', 'services', 'stores'],
-  utils: ['components', 'context', 'hooks', 'navigation', 'screens', 'services'],
+  utils: ['components', 'context', 'hooks', 'navigation', 'screens', 'services', 'stores'],
   stores: ['components', 'context', 'hooks', 'navigation', 'screens', 'services'],
   hooks: ['components', 'navigation', 'screens'],
   components: ['navigation', 'screens'],
@@ -30,6 +30,7 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       // An HTML rule: React Native renders an apostrophe in text as it is.
       'react/no-unescaped-entities': 'off',

@@ -1,7 +1,7 @@
 import { useBuildingClock } from '../hooks/useBuildingClock';
 import { formatNeighbour } from '../utils/text';
 import { formatPeriodTitle } from '../utils/timeFormat';
-import { parsePeriod } from '../utils/timeSteps';
+import { hasStarted, parsePeriod } from '../utils/timeSteps';
 import BuildingTimeNote from './BuildingTimeNote';
 import Row from './Row';
 import RowGroup from './RowGroup';
@@ -14,9 +14,7 @@ export default function AffectedReservations({ reservations, shortenedIds = [] }
 
   function describeEffect(reservation) {
     if (shortenedIds.includes(reservation.id)) return 'Has to leave earlier';
-    return Date.parse(reservation.startAt) <= clock.now
-      ? 'Has to move the car now'
-      : 'Loses the reservation';
+    return hasStarted(reservation, clock.now) ? 'Has to move the car now' : 'Loses the reservation';
   }
 
   return (

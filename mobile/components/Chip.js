@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 function getColorNames({ isSelected, isDisabled }) {
-  if (isDisabled) return { fill: 'surfaceDisabled', text: 'onSurfaceDisabled' };
+  if (isDisabled && !isSelected) return { fill: 'surfaceDisabled', text: 'onSurfaceDisabled' };
   return isSelected
     ? { fill: 'primary', text: 'onPrimary' }
     : { fill: 'primaryContainer', text: 'primary' };

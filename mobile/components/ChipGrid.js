@@ -6,7 +6,7 @@ import Section from './Section';
 const MIN_CHIP_WIDTH = 112;
 
 /** A single choice in two columns, or in one with large text. Each option has a unique `label`. */
-export default function ChipGrid({ title, options, selectedLabel, onSelect }) {
+export default function ChipGrid({ title, options, selectedLabel, isDisabled, onSelect }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Section title={title}>
@@ -16,7 +16,7 @@ export default function ChipGrid({ title, options, selectedLabel, onSelect }) {
             key={option.label}
             label={option.label}
             isSelected={option.label === selectedLabel}
-            isDisabled={option.isDisabled}
+            isDisabled={isDisabled || option.isDisabled}
             onPress={() => onSelect(option)}
             style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
           />

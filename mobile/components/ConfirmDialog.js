@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { reportSuccess } from '../services/feedback';
 import { closeDialog } from '../stores/overlayStore';
-import { reportSuccess } from '../utils/feedback';
 import Dialog from './Dialog';
 import SubmitButton from './SubmitButton';
 

@@ -16,7 +16,7 @@ export default function Dialog({
   title,
   message,
   action,
-  dismissLabel = 'Cancel',
+  dismissLabel = action ? 'Cancel' : 'OK',
   isDismissible = true,
   onDismiss = closeDialog,
   children,

@@ -13,13 +13,26 @@ import RowGroup from './RowGroup';
  * `choice` is what the user has chosen so far. `selection` is the result of passing it to a
  * `select…` function of utils/reservationOptions.js or utils/shareOptions.js. A selection without
  * `startAt` has no "From" row.
+ *
+ * A sheet that creates a row sets `isDisabled` while it offers Retry: the first attempt may have
+ * succeeded, and the retry would then return that row and ignore a changed period.
  */
-export default function PeriodPicker({ title, selection, choice, onChange }) {
+export default function PeriodPicker({ title, selection, choice, isDisabled, onChange }) {
   const clock = useBuildingClock();
   const openTimePicker = useTimePicker();
   const pickerProps = { mode: 'datetime', timeZone: clock.timeZone };
   const formatValue = (time) =>
     time <= clock.now ? 'Now' : capitalizeText(formatDayAndTime(time, clock));
+
+  /** Drops a chip that has a start of its own, and a custom end that `startAt` has passed. */
+  function changeStart(startAt) {
+    const chosenOption = selection.options.find((option) => option.label === choice.label);
+    onChange({
+      startAt,
+      label: chosenOption?.startAt ? undefined : choice.label,
+      endAt: choice.endAt > startAt ? choice.endAt : undefined,
+    });
+  }
 
   function pickStart() {
     openTimePicker({
@@ -28,9 +41,7 @@ export default function PeriodPicker({ title, selection, choice, onChange }) {
       initialTime: selection.startAt,
       minTime: selection.minStartAt,
       maxTime: selection.maxStartAt,
-      // A custom end is dropped once the start moves past it.
-      onSelect: (startAt) =>
-        onChange({ ...choice, startAt, endAt: choice.endAt > startAt ? choice.endAt : undefined }),
+      onSelect: changeStart,
     });
   }
 
@@ -50,8 +61,9 @@ export default function PeriodPicker({ title, selection, choice, onChange }) {
       <ChipGrid
         title={title}
         options={selection.options}
+        isDisabled={isDisabled}
         selectedLabel={selection.selectedLabel}
-        onSelect={({ label, startAt }) => onChange({ label, startAt: startAt ?? choice.startAt })}
+        onSelect={({ label }) => onChange({ label, startAt: choice.startAt })}
       />
       <RowGroup fill="background">
         {selection.startAt && (
@@ -59,6 +71,7 @@ export default function PeriodPicker({ title, selection, choice, onChange }) {
             icon="time-outline"
             title="From"
             value={formatValue(selection.startAt)}
+            isDisabled={isDisabled}
             onPress={pickStart}
           />
         )}
@@ -66,6 +79,7 @@ export default function PeriodPicker({ title, selection, choice, onChange }) {
           icon="flag-outline"
           title="Until"
           value={formatValue(selection.endAt)}
+          isDisabled={isDisabled}
           onPress={pickEnd}
         />
       </RowGroup>

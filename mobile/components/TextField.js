@@ -68,8 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 68, textAlignVertical: 'top' },
 });

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { ACCOUNT_QUERY_KEY } from '../services/queryCache';
-import { useUserId } from '../stores/sessionStore';
+import { useSessionStore, useUserId } from '../stores/sessionStore';
 import { useApiMutation } from './apiQueries';
 
 const EXPORT_FILE_NAME = 'nextbay-data.json';
@@ -32,8 +33,10 @@ export function useUpdateUserMutation() {
 
 export function useDeleteAccountMutation() {
   const { api, session } = useServices();
+  useEffect(() => () => useSessionStore.setState({ isDeletionRequested: false }), []);
   return useMutation({
     async mutationFn() {
+      useSessionStore.setState({ isDeletionRequested: true });
       await api.sendRequest('DELETE', '/me');
       await session.endSession('deleted');
     },

@@ -1,3 +1,4 @@
+import { isRetryableError } from '../api/errors';
 import { useBuilding, useBuildingStore } from '../stores/buildingStore';
 import { useUserId } from '../stores/sessionStore';
 import { createItemWrite, useApiMutation, useBuildingQuery } from './apiQueries';
@@ -34,7 +35,9 @@ export function useRegenerateCodeMutation() {
 }
 
 export function useTransferAdminMutation() {
-  return useApiMutation(createItemWrite('PUT', '/buildings/{id}/admin'));
+  return useApiMutation(createItemWrite('PUT', '/buildings/{id}/admin'), {
+    alreadyAppliedCode: 'admin_required',
+  });
 }
 
 function deleteMembership(api, { id, userId, regenerateCode }) {
@@ -43,7 +46,7 @@ function deleteMembership(api, { id, userId, regenerateCode }) {
 }
 
 export function useRemoveMemberMutation() {
-  return useApiMutation(deleteMembership);
+  return useApiMutation(deleteMembership, { alreadyAppliedCode: 'forbidden' });
 }
 
 export function useLeaveBuildingMutation() {
@@ -54,7 +57,8 @@ export function useLeaveBuildingMutation() {
     try {
       await deleteMembership(api, { id, userId });
     } catch (error) {
-      useBuildingStore.setState({ isLeaving: false });
+      // Without a refusal, the server may still have ended the membership.
+      useBuildingStore.setState({ isLeaving: isRetryableError(error) });
       throw error;
     }
   });

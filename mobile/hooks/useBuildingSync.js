@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { BUILDING_QUERY_KEY } from '../services/queryCache';
 import { clearBuilding, setBuilding, useBuildingStore } from '../stores/buildingStore';
 import { removeSheetAndDialog } from '../stores/overlayStore';
 import { useAccountQuery } from './account';
-import { BUILDING_QUERY_KEY } from './apiQueries';
 
 /** Copies the account's building to the store, and clears a former building from the phone. */
 export function useBuildingSync() {

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { usePushRegistration, useReservationReminders } from '../hooks/useDeviceNotifications';
 import { useNotificationAnnouncement } from '../hooks/useNotificationAnnouncement';
+import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useReservationReminders } from '../hooks/useReservationReminders';
 import AvailableScreen from '../screens/available/AvailableScreen';
 import BuildingScreen from '../screens/building/BuildingScreen';
 import MyPlacesScreen from '../screens/places/MyPlacesScreen';

@@ -74,11 +74,7 @@ export default function RootNavigator() {
   useLiveUpdates();
   const animation = useIsMotionReduced() ? 'none' : 'default';
   return (
-    <NavigationContainer
-      key={accountState}
-      theme={createNavigationTheme(theme)}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer key={accountState} theme={createNavigationTheme(theme)}>
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           {Object.entries(SCREENS[accountState]).map(([name, component]) => (

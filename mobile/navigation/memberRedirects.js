@@ -19,13 +19,13 @@ export function useNewBuildingRedirect() {
   }, [id, navigation]);
 }
 
-function answerInvitation(pendingInviteCode, { name, inviteCode }) {
+function handlePendingInviteCode(pendingInviteCode, { name, inviteCode }) {
   setPendingInviteCode(null);
   if (pendingInviteCode === inviteCode) {
     showSnackbar(`You're a member of ${name}`);
   } else {
     const message = `To join another building, leave ${name} in the Building tab and open the invitation again.`;
-    openDialog(<Dialog title="You already have a building" message={message} dismissLabel="OK" />);
+    openDialog(<Dialog title="You already have a building" message={message} />);
   }
 }
 
@@ -40,7 +40,8 @@ export function useMemberInviteLinks() {
     if (!pendingInviteCode) return;
     refetchAccount().then(({ data: account }) => {
       const isStillPending = useBuildingStore.getState().pendingInviteCode === pendingInviteCode;
-      if (isStillPending && account.building) answerInvitation(pendingInviteCode, account.building);
+      if (isStillPending && account.building)
+        handlePendingInviteCode(pendingInviteCode, account.building);
     });
   }, [pendingInviteCode, refetchAccount]);
 }

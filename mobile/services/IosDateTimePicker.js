@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import limits from '../api/limits.json';
 import PickerDialog from '../components/PickerDialog';
-import { toZonedTime } from '../utils/timeFormat';
+import { convertToZonedTime } from '../utils/timeFormat';
 
 /** @param {import('../hooks/useTimePicker').PickerProps} props */
 export default function IosDateTimePicker({
@@ -29,7 +29,7 @@ export default function IosDateTimePicker({
         minimumDate={minTime && new Date(minTime)}
         maximumDate={maxTime && new Date(maxTime)}
         minuteInterval={limits.TIME_STEP_MINUTES}
-        timeZoneName={toZonedTime(initialTime, timeZone).zoneName}
+        timeZoneName={convertToZonedTime(initialTime, timeZone).zoneName}
         locale="en-GB"
         themeVariant={theme.dark ? 'dark' : 'light'}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}

@@ -1,4 +1,5 @@
 import { useBuildingStore } from '../stores/buildingStore';
+import { persistBuildingLists } from './queryCache';
 import { scheduleReminders } from './reminders';
 
 async function fetchReservations(api) {
@@ -10,11 +11,14 @@ async function fetchReservations(api) {
   }
 }
 
-/** Delivers new notifications and updates the reminders. It runs without a rendered app. */
+/** Delivers new notifications and updates reminders and offline data, without a rendered app. */
 export async function runBackgroundUpdate({ api, localNotifications, pushGateway, session }) {
   await session.restoreSession();
   const { building } = useBuildingStore.getState();
   if (!building || (await localNotifications.getPermissionStatus()) !== 'granted') return;
   await pushGateway.deliverNewMessages();
-  await scheduleReminders(localNotifications, await fetchReservations(api), building.timeZone);
+  const reservations = await fetchReservations(api);
+  await scheduleReminders(localNotifications, reservations, building.timeZone);
+  const notifications = await api.sendRequest('GET', '/notifications');
+  await persistBuildingLists(building.id, { reservations, notifications });
 }

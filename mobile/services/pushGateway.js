@@ -36,8 +36,11 @@ export function createPushGateway({ api, eventSocket, session, backgroundFetch }
     // What an account received before it signed in on this phone shows in Activity only.
     if (isFirstFetch) return;
 
-    const arrivals = notifications.filter(({ id, isRead }) => id > cursor.lastId && !isRead);
-    if (arrivals.length > 0) await Promise.all([...handlers].map((handler) => handler(arrivals)));
+    const newNotifications = notifications.filter(
+      ({ id, isRead }) => id > cursor.lastId && !isRead,
+    );
+    if (newNotifications.length > 0)
+      await Promise.all([...handlers].map((handler) => handler(newNotifications)));
   }
 
   /** Deliveries run one at a time, so that two events never deliver one notification twice. */

@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 
 import { useSessionStore } from '../stores/sessionStore';
 
 export const ACCOUNT_QUERY_KEY = ['account'];
+export const BUILDING_QUERY_KEY = ['building'];
 
 const STORAGE_KEY = 'nextbay.queries';
 /** Increment when a cached response changes shape. The app then refetches instead of restoring. */
@@ -45,6 +50,17 @@ export function createPersistOptions(userId) {
     // The default drops a query whose last refetch failed, which is the data needed offline.
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
   };
+}
+
+/** Stores a building's lists, by query name, for a later start without a connection. */
+export async function persistBuildingLists(buildingId, listsByName) {
+  const queryClient = createQueryClient();
+  const options = { queryClient, ...createPersistOptions(useSessionStore.getState().userId) };
+  await persistQueryClientRestore(options);
+  for (const [name, list] of Object.entries(listsByName)) {
+    queryClient.setQueryData([...BUILDING_QUERY_KEY, buildingId, name], list);
+  }
+  await persistQueryClientSave(options);
 }
 
 export function deletePersistedQueries() {

@@ -34,13 +34,14 @@ export function createSession({ tokenStorage, localNotifications }) {
   }
 
   async function startSession(tokens) {
-    // A restored phone backup can hold a building without the tokens of its member.
+    // The stored building can outlive the tokens of its member.
     useBuildingStore.setState({ building: null, formerBuildingName: null });
     await saveTokens(tokens);
   }
 
   /** Removes everything that belongs to the account from this phone. */
-  async function endSession(endReason) {
+  async function endSession(reason) {
+    const endReason = useSessionStore.getState().isDeletionRequested ? 'deleted' : reason;
     removeSheetAndDialog();
     hideSnackbar();
     useSessionStore.setState({ tokens: null, userId: null, endReason });

@@ -76,10 +76,12 @@ export function buildLocalNotification(notifications, clock) {
     };
   }
   const getTitle = (notification) => describeNotification(notification, clock).title;
-  const urgent = notifications.find((notification) => notification.needsDismissal);
-  const others = notifications.filter((notification) => notification !== urgent);
+  const alertNotification = notifications.find((notification) => notification.needsDismissal);
+  const others = notifications.filter((notification) => notification !== alertNotification);
   return {
-    title: urgent ? getTitle(urgent) : `${notifications.length} updates from your building`,
+    title: alertNotification
+      ? getTitle(alertNotification)
+      : `${notifications.length} updates from your building`,
     body: appendTimeZoneNote(others.slice(0, MAX_SUMMARY_LINES).map(getTitle).join('\n'), clock),
     data: { kind: 'summary' },
   };

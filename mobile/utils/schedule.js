@@ -22,7 +22,7 @@ export function extractSchedule({ weekdays, startTime, endTime, isPaused }) {
 }
 
 /** "Every day", "Mon–Fri" or "Mon, Wed, Sat", for ascending ISO weekdays. */
-export function formatWeekdays(weekdays) {
+function formatWeekdays(weekdays) {
   if (weekdays.length === WEEKDAY_NAMES.length) return 'Every day';
   const names = weekdays.map((weekday) => WEEKDAY_NAMES[weekday - 1].slice(0, 3));
   const isRange = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;

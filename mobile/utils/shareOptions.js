@@ -1,9 +1,11 @@
 // The choices of the Share and Change time sheets. The server enforces the limits.
-import { formatTime, toZonedTime } from './timeFormat';
+import { formatTime, convertToZonedTime } from './timeFormat';
 import { floorToStep, HOUR_MS, MIN_DURATION_MS, parsePeriod, STEP_MS } from './timeSteps';
 
 const DEFAULT_END_HOUR = 17;
 const MORNING_END_HOUR = 8;
+/** Someone who leaves at 00:10 means this morning's 08:00, and at 07:00 tomorrow's. */
+const OVERNIGHT_LEAD_TIME_MS = 3 * HOUR_MS;
 const END_SHIFTS = {
   '1 h earlier': -HOUR_MS,
   '1 h later': HOUR_MS,
@@ -11,24 +13,16 @@ const END_SHIFTS = {
   '2 h later': 2 * HOUR_MS,
 };
 
-/** Returns `hour`:00 in the building's time zone, `dayOffset` days after the day of `time`. */
-function getWallClockTime(time, timeZone, { dayOffset, hour }) {
-  return toZonedTime(time, timeZone)
-    .plus({ days: dayOffset })
-    .set({ hour })
-    .startOf('hour')
-    .toMillis();
-}
-
 /** Returns the first quarter hour that is more than the minimum duration after `startAt`. */
 function getMinWindowEnd(startAt) {
   return floorToStep(startAt + MIN_DURATION_MS) + STEP_MS;
 }
 
-/** Returns the first 17:00 that makes a valid window. */
-export function getDefaultWindowEnd(startAt, timeZone) {
-  return [0, 1]
-    .map((dayOffset) => getWallClockTime(startAt, timeZone, { dayOffset, hour: DEFAULT_END_HOUR }))
+/** Returns the first `hour`:00 in the building's time zone that makes a valid window. */
+function getFirstValidEnd(startAt, timeZone, hour) {
+  const start = convertToZonedTime(startAt, timeZone);
+  return [start, start.plus({ days: 1 })]
+    .map((day) => day.set({ hour }).startOf('hour').toMillis())
     .find((endAt) => endAt >= getMinWindowEnd(startAt));
 }
 
@@ -42,26 +36,32 @@ export function selectSharePeriod(space, choice, clock) {
   const startAt = Math.max(choice.startAt ?? minStartAt, minStartAt);
   const effectiveStartAt = Math.max(startAt, clock.now);
   const minEndAt = getMinWindowEnd(effectiveStartAt);
-  const buildUntilOption = (endAt) => ({ label: `Until ${formatTime(endAt, clock)}`, endAt });
+  const buildUntilOption = (hour, leadTimeMs = 0) => {
+    const endAt = getFirstValidEnd(effectiveStartAt + leadTimeMs, clock.timeZone, hour);
+    return { label: `Until ${formatTime(endAt, clock)}`, endAt };
+  };
   const buildDurationOption = (hourCount) => ({
     label: `${hourCount} h`,
     endAt: floorToStep(effectiveStartAt + hourCount * HOUR_MS),
   });
   const options = [
-    buildUntilOption(getDefaultWindowEnd(effectiveStartAt, clock.timeZone)),
-    buildUntilOption(
-      getWallClockTime(effectiveStartAt, clock.timeZone, { dayOffset: 1, hour: MORNING_END_HOUR }),
-    ),
+    buildUntilOption(DEFAULT_END_HOUR),
+    buildUntilOption(MORNING_END_HOUR, OVERNIGHT_LEAD_TIME_MS),
     buildDurationOption(2),
     space.repeatedInterval
       ? { label: 'Same as last time', ...parsePeriod(space.repeatedInterval) }
       : buildDurationOption(4),
   ];
-  const chosenOption = options.find(
-    (option) => option.label === choice.label && option.endAt >= minEndAt,
-  );
-  const { label, endAt } = choice.endAt ? choice : (chosenOption ?? options[0]);
-  return { startAt, endAt, options, selectedLabel: label, minStartAt, minEndAt };
+  const chosenOption = options.find((option) => option.label === choice.label);
+  const selected = choice.endAt ? { endAt: choice.endAt } : (chosenOption ?? options[0]);
+  return {
+    startAt: selected.startAt ?? startAt,
+    endAt: selected.endAt,
+    options,
+    selectedLabel: selected.label,
+    minStartAt,
+    minEndAt,
+  };
 }
 
 export function selectWindowEnd(window, choice, now) {

@@ -33,3 +33,14 @@ export function describeSpaceState({ state, window, recurrenceRule }, clock) {
     color: 'freeNow',
   };
 }
+
+/** Returns whether the space's window is a day of its weekly schedule with the given `status`. */
+export function hasOccurrenceWindow({ window }, status) {
+  return window?.status === status && window.occurrenceDate !== null;
+}
+
+/** Adds to `message` that a change to the schedule leaves the day in progress as it is. */
+export function describeScheduleChange(message, space, clock) {
+  if (!hasOccurrenceWindow(space, 'open')) return message;
+  return `${message}. ${space.label} stays shared until ${formatTime(Date.parse(space.window.endAt), clock)}.`;
+}

@@ -2,6 +2,11 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Removes the zero-width spaces and direction marks of pasted text, as the server does. */
+export function removeFormattingCharacters(text) {
+  return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
+}
+
 /** Counts code points after composing accents, as the server does. */
 export function countCharacters(text) {
   return [...text.normalize('NFC')].length;

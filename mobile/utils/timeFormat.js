@@ -13,7 +13,7 @@ const DATE_FORMAT = 'ccc d LLL';
  * Uses the phone's zone if the phone does not know `timeZone`. Hermes on iOS rejects aliases that
  * another phone can have reported for the building.
  */
-export function toZonedTime(time, timeZone) {
+export function convertToZonedTime(time, timeZone) {
   const phoneTime = DateTime.fromMillis(time, { locale: 'en-US' });
   const zonedTime = phoneTime.setZone(timeZone);
   return zonedTime.isValid ? zonedTime : phoneTime;
@@ -22,12 +22,15 @@ export function toZonedTime(time, timeZone) {
 /** Returns the number of calendar days from today to `time`, in the building's time zone. */
 function getDayOffset(time, { now, timeZone }) {
   const toDate = ({ year, month, day }) => DateTime.utc(year, month, day);
-  return toDate(toZonedTime(time, timeZone)).diff(toDate(toZonedTime(now, timeZone)), 'days').days;
+  return toDate(convertToZonedTime(time, timeZone)).diff(
+    toDate(convertToZonedTime(now, timeZone)),
+    'days',
+  ).days;
 }
 
 /** "17:00" */
 export function formatClockTime(time, { timeZone }) {
-  return toZonedTime(time, timeZone).toFormat('HH:mm');
+  return convertToZonedTime(time, timeZone).toFormat('HH:mm');
 }
 
 /** "today 17:00", "tomorrow 01:00", "Sat 09:00" or "Sat 23 Jan, 09:00" */
@@ -36,7 +39,7 @@ export function formatDayAndTime(time, clock) {
   if (dayOffset in RELATIVE_DAY_NAMES)
     return `${RELATIVE_DAY_NAMES[dayOffset]} ${formatClockTime(time, clock)}`;
   const isThisWeek = dayOffset > 0 && dayOffset < DAYS_PER_WEEK;
-  return toZonedTime(time, clock.timeZone).toFormat(
+  return convertToZonedTime(time, clock.timeZone).toFormat(
     isThisWeek ? 'ccc HH:mm' : `${DATE_FORMAT}, HH:mm`,
   );
 }
@@ -101,5 +104,5 @@ export function getPhoneTimeZone() {
 }
 
 export function isPhoneOffsetDifferent({ now, timeZone }) {
-  return toZonedTime(now, timeZone).offset !== DateTime.fromMillis(now).offset;
+  return convertToZonedTime(now, timeZone).offset !== DateTime.fromMillis(now).offset;
 }

@@ -23,6 +23,11 @@ export function parsePeriod({ startAt, endAt }) {
   return { startAt: Date.parse(startAt), endAt: Date.parse(endAt) };
 }
 
+/** Returns whether a window, reservation or request from the API has begun. */
+export function hasStarted({ startAt }, now) {
+  return Date.parse(startAt) <= now;
+}
+
 export function serializeTime(time) {
   return new Date(time).toISOString();
 }

@@ -4,7 +4,9 @@ import { string } from 'yup';
 import limits from '../api/limits.json';
 import { getMessageForCode } from './errorMessages';
 import { removeSeparators } from './inviteCode';
-import { countCharacters } from './text';
+import { countCharacters, removeFormattingCharacters } from './text';
+
+const typedText = string().transform(removeFormattingCharacters).trim();
 
 function limitLength(schema, maxLength) {
   const message = `Use at most ${maxLength} characters.`;
@@ -12,11 +14,11 @@ function limitLength(schema, maxLength) {
 }
 
 function createTextField(maxLength) {
-  return limitLength(string().trim(), maxLength);
+  return limitLength(typedText, maxLength);
 }
 
 function createCodeField(length, message) {
-  return string().test(
+  return typedText.test(
     'length',
     message,
     (value = '') => removeSeparators(value).length === length,

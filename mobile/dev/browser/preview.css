@@ -55,3 +55,16 @@ textarea {
   font: 12px/16px Inter_600SemiBold;
   text-align: left;
 }
+
+/* The pill around an input shows its focus. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Paper fades a button's colour in a browser, also when the theme changes. A phone does not. */
+@media (prefers-reduced-motion) {
+  #root * {
+    transition: none !important;
+  }
+}

@@ -9,7 +9,7 @@ import {
   useSignInMutation,
 } from '../../hooks/auth';
 import { useForm } from '../../hooks/useForm';
-import { reportFailure, reportSuccess } from '../../utils/feedback';
+import { reportFailure, reportSuccess } from '../../services/feedback';
 import { fields } from '../../utils/validation';
 import PasswordField from './PasswordField';
 

@@ -12,6 +12,7 @@ import { openSheet } from '../../stores/overlayStore';
 import { useUserId } from '../../stores/sessionStore';
 import { getFreeIntervals } from '../../utils/reservationOptions';
 import { formatCount } from '../../utils/text';
+import { hasStarted } from '../../utils/timeSteps';
 import TabScreen from '../shell/TabScreen';
 import OwnRequestCard from './OwnRequestCard';
 import SpaceRequestSheet from './SpaceRequestSheet';
@@ -33,8 +34,8 @@ export default function AvailableScreen({ navigation, route }) {
   const windows = (windowsQuery.data ?? []).filter(
     (window) => getFreeIntervals(window, now).length > 0,
   );
-  const openWindows = windows.filter((window) => Date.parse(window.startAt) <= now);
-  const scheduledWindows = windows.filter((window) => Date.parse(window.startAt) > now);
+  const openWindows = windows.filter((window) => hasStarted(window, now));
+  const scheduledWindows = windows.filter((window) => !hasStarted(window, now));
   const freeNowCount = openWindows.filter(
     (window) => getFreeIntervals(window, now)[0].startAt <= now,
   ).length;

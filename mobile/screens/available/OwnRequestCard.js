@@ -11,7 +11,7 @@ import WriteButton from '../../components/WriteButton';
 import { useWithdrawSpaceRequestMutation } from '../../hooks/spaceRequests';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { reportFailure, reportSuccess } from '../../utils/feedback';
+import { reportFailure, reportSuccess } from '../../services/feedback';
 import { formatPeriodTitle } from '../../utils/timeFormat';
 import { parsePeriod } from '../../utils/timeSteps';
 

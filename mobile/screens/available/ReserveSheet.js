@@ -12,8 +12,8 @@ import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useClientId } from '../../hooks/useClientId';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useWindowsQuery } from '../../hooks/windows';
+import { reportSuccess } from '../../services/feedback';
 import { closeSheet } from '../../stores/overlayStore';
-import { reportSuccess } from '../../utils/feedback';
 import {
   getFreeIntervals,
   isPeriodFree,
@@ -98,6 +98,7 @@ export default function ReserveSheet({ initialWindow, initialPeriod = {} }) {
           title="How long?"
           selection={selection}
           choice={choice}
+          isDisabled={isRetryableError(createReservation.error)}
           onChange={setChoice}
         />
       )}

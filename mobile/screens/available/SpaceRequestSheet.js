@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isRetryableError } from '../../api/errors';
 import Avatar from '../../components/Avatar';
 import BottomSheet from '../../components/BottomSheet';
 import PeriodPicker from '../../components/PeriodPicker';
@@ -7,7 +8,7 @@ import SubmitButton from '../../components/SubmitButton';
 import { useCreateSpaceRequestMutation } from '../../hooks/spaceRequests';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useClientId } from '../../hooks/useClientId';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { selectRequestPeriod } from '../../utils/reservationOptions';
 import { serializePeriod } from '../../utils/timeSteps';
 
@@ -40,7 +41,13 @@ export default function SpaceRequestSheet() {
         />
       }
     >
-      <PeriodPicker title="How long?" selection={selection} choice={choice} onChange={setChoice} />
+      <PeriodPicker
+        title="How long?"
+        selection={selection}
+        choice={choice}
+        isDisabled={isRetryableError(createRequest.error)}
+        onChange={setChoice}
+      />
     </BottomSheet>
   );
 }

@@ -9,13 +9,14 @@ import { openSheet } from '../../stores/overlayStore';
 import { getFreeIntervals } from '../../utils/reservationOptions';
 import { formatNeighbour, formatNeighbourLine } from '../../utils/text';
 import { formatPeriodTitle, formatTime } from '../../utils/timeFormat';
+import { hasStarted } from '../../utils/timeSteps';
 import ReserveSheet from './ReserveSheet';
 
 function describeFreeTime(window, clock) {
   const [interval] = getFreeIntervals(window, clock.now);
   const end = formatTime(interval.endAt, clock);
   if (interval.startAt <= clock.now) return { title: `Free until ${end}`, color: 'freeNow' };
-  if (Date.parse(window.startAt) > clock.now) return { title: formatPeriodTitle(interval, clock) };
+  if (!hasStarted(window, clock.now)) return { title: formatPeriodTitle(interval, clock) };
   return {
     title: `Free from ${formatTime(interval.startAt, clock)} until ${end}`,
     color: 'freeLater',
@@ -26,7 +27,7 @@ function WindowCard({ window }) {
   const clock = useBuildingClock();
   const { space, owner, freeIntervals } = window;
   const { title, color } = describeFreeTime(window, clock);
-  const isOpen = Date.parse(window.startAt) <= clock.now;
+  const isOpen = hasStarted(window, clock.now);
   return (
     <Card
       label={`${space.label}, ${title}, from ${formatNeighbour(owner)}`}

@@ -3,7 +3,7 @@ import BuildingFields from '../../components/BuildingFields';
 import SubmitButton from '../../components/SubmitButton';
 import { useUpdateBuildingMutation } from '../../hooks/buildings';
 import { useForm } from '../../hooks/useForm';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { fields } from '../../utils/validation';
 
 export default function BuildingFormSheet({ building }) {

@@ -17,10 +17,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useAccountQuery } from '../../hooks/account';
 import { useIsAdmin, useRegenerateCodeMutation } from '../../hooks/buildings';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { reportFailure, reportSuccess } from '../../services/feedback';
 import { useBuilding } from '../../stores/buildingStore';
 import { openDialog } from '../../stores/overlayStore';
 import { RADII } from '../../theme';
-import { reportFailure, reportSuccess } from '../../utils/feedback';
 import { buildInviteLink, buildInviteMessage } from '../../utils/inviteCode';
 
 export default function InviteScreen({ navigation, route }) {

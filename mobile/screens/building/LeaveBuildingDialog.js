@@ -10,7 +10,6 @@ export default function LeaveBuildingDialog({ building, isAdmin, isLastMember })
       <Dialog
         title="Hand over the admin role first"
         message="Tap a member and choose “Make admin”. Then you can leave."
-        dismissLabel="OK"
       />
     );
   }

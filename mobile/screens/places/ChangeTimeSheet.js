@@ -7,7 +7,7 @@ import SubmitButton from '../../components/SubmitButton';
 import TimelineBar from '../../components/TimelineBar';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useUpdateWindowMutation } from '../../hooks/windows';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { selectWindowEnd } from '../../utils/shareOptions';
 import { formatTime } from '../../utils/timeFormat';
 import { serializeTime } from '../../utils/timeSteps';

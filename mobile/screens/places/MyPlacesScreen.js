@@ -6,8 +6,11 @@ import WriteButton from '../../components/WriteButton';
 import { useFocusPolling } from '../../hooks/apiQueries';
 import { useSpaceRequestsQuery } from '../../hooks/spaceRequests';
 import { useSpacesQuery } from '../../hooks/spaces';
+import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { openSheet } from '../../stores/overlayStore';
 import { useUserId } from '../../stores/sessionStore';
+import { getFreeIntervals, isPeriodFree } from '../../utils/reservationOptions';
+import { parsePeriod } from '../../utils/timeSteps';
 import TabScreen from '../shell/TabScreen';
 import NeighbourRequestCard from './NeighbourRequestCard';
 import SpaceCard from './SpaceCard';
@@ -15,15 +18,26 @@ import SpaceFormSheet from './SpaceFormSheet';
 
 const renderSpace = (space) => <SpaceCard isLinked space={space} />;
 
+/** Returns whether one of the user's own spaces is already free for the whole request. */
+function isRequestCovered(request, spaces, now) {
+  const freeIntervals = spaces.flatMap(({ window }) =>
+    window ? getFreeIntervals(window, now) : [],
+  );
+  return isPeriodFree(parsePeriod(request), freeIntervals, now);
+}
+
 export default function MyPlacesScreen() {
   const userId = useUserId();
+  const { now } = useBuildingClock();
   const polling = useFocusPolling();
   const spacesQuery = useSpacesQuery(polling);
   const requests = useSpaceRequestsQuery(polling).data ?? [];
   const spaces = spacesQuery.data ?? [];
   const hasSpaces = spaces.length > 0;
   const neighbourRequests = hasSpaces
-    ? requests.filter((request) => request.userId !== userId)
+    ? requests.filter(
+        (request) => request.userId !== userId && !isRequestCovered(request, spaces, now),
+      )
     : [];
   const addSpace = () => openSheet(<SpaceFormSheet />);
   return (

@@ -34,7 +34,7 @@ function NeighbourRequestCard({ request, spaces }) {
     } else {
       const message =
         'Use “Change time” to cover this request, or offer once your current share is over.';
-      openDialog(<Dialog title="Already shared" message={message} dismissLabel="OK" />);
+      openDialog(<Dialog title="Already shared" message={message} />);
     }
   }
 

@@ -6,11 +6,13 @@ import {
   useDeleteRecurrenceRuleMutation,
   useSetRecurrenceRuleMutation,
 } from '../../hooks/recurrenceRules';
+import { useBuildingClock } from '../../hooks/useBuildingClock';
+import { reportSuccess } from '../../services/feedback';
 import { useIsOffline } from '../../stores/connectionStore';
 import { openDialog, openSheet } from '../../stores/overlayStore';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { reportSuccess } from '../../utils/feedback';
 import { extractSchedule, formatSchedule } from '../../utils/schedule';
+import { describeScheduleChange, hasOccurrenceWindow } from '../../utils/spaceState';
 import ReservationWarningDialog from './ReservationWarningDialog';
 import ScheduleSheet from './ScheduleSheet';
 import SkipDaySheet from './SkipDaySheet';
@@ -18,6 +20,7 @@ import { useConfirmableWrite } from './useConfirmableWrite';
 
 /** The weekly schedule of a space, with the actions on it. */
 export default function ScheduleSection({ space }) {
+  const clock = useBuildingClock();
   const isOffline = useIsOffline();
   const setRule = useSetRecurrenceRuleMutation();
   const deleteRule = useDeleteRecurrenceRuleMutation();
@@ -31,7 +34,9 @@ export default function ScheduleSection({ space }) {
       isPaused: !rule.isPaused,
       confirmedReservationIds,
     });
-    reportSuccess(rule.isPaused ? 'Schedule resumed' : 'Schedule paused');
+    reportSuccess(
+      rule.isPaused ? 'Schedule resumed' : describeScheduleChange('Schedule paused', space, clock),
+    );
   }
 
   const { error: pauseError, ...pauseProps } = useConfirmableWrite({
@@ -48,7 +53,7 @@ export default function ScheduleSection({ space }) {
   });
 
   function confirmRemoval() {
-    const isNextDayScheduled = window?.occurrenceDate && window.status === 'scheduled';
+    const isNextDayScheduled = hasOccurrenceWindow(space, 'scheduled');
     openDialog(
       <ReservationWarningDialog
         title="Remove the schedule?"

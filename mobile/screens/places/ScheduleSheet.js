@@ -8,14 +8,16 @@ import Section from '../../components/Section';
 import SpaceBadge from '../../components/SpaceBadge';
 import SubmitButton from '../../components/SubmitButton';
 import { useSetRecurrenceRuleMutation } from '../../hooks/recurrenceRules';
+import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useTimePicker } from '../../hooks/useTimePicker';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import {
   DEFAULT_SCHEDULE,
   extractSchedule,
   formatSchedule,
   formatScheduleEnd,
 } from '../../utils/schedule';
+import { describeScheduleChange } from '../../utils/spaceState';
 import { formatClockTime } from '../../utils/timeFormat';
 import ReservationWarningDialog from './ReservationWarningDialog';
 import { useConfirmableWrite } from './useConfirmableWrite';
@@ -26,6 +28,7 @@ const PICKER_DATE = '2000-01-01';
 const PICKER_CLOCK = { timeZone: 'UTC' };
 
 export default function ScheduleSheet({ space }) {
+  const clock = useBuildingClock();
   const openTimePicker = useTimePicker();
   const setRule = useSetRecurrenceRuleMutation();
   const [initialSchedule] = useState(() =>
@@ -47,7 +50,7 @@ export default function ScheduleSheet({ space }) {
 
   async function saveSchedule(confirmedReservationIds) {
     await setRule.mutateAsync({ id: space.id, ...schedule, confirmedReservationIds });
-    completeSheet('Weekly schedule saved');
+    completeSheet(describeScheduleChange('Weekly schedule saved', space, clock));
   }
 
   const submitProps = useConfirmableWrite({

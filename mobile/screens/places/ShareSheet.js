@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isRetryableError } from '../../api/errors';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
 import ChipGrid from '../../components/ChipGrid';
@@ -12,8 +13,8 @@ import SubmitButton from '../../components/SubmitButton';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
 import { useClientId } from '../../hooks/useClientId';
 import { useCreateWindowMutation } from '../../hooks/windows';
+import { completeSheet } from '../../services/feedback';
 import { openSheet } from '../../stores/overlayStore';
-import { completeSheet } from '../../utils/feedback';
 import { selectSharePeriod } from '../../utils/shareOptions';
 import { formatNeighbour } from '../../utils/text';
 import { formatIsoDate, formatRemainingPeriod } from '../../utils/timeFormat';
@@ -59,6 +60,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
       </ConfirmDialog>
     ),
   });
+  const isRetry = isRetryableError(submitProps.error);
 
   return (
     <BottomSheet
@@ -77,6 +79,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
           title="Which space?"
           options={spaces}
           selectedLabel={space.label}
+          isDisabled={isRetry}
           onSelect={setSpace}
         />
       )}
@@ -84,6 +87,7 @@ export default function ShareSheet({ spaces, initialPeriod = {}, requester }) {
         title="When are you back?"
         selection={selection}
         choice={choice}
+        isDisabled={isRetry}
         onChange={setChoice}
       />
       {!space.recurrenceRule && !requester && (

@@ -17,7 +17,7 @@ import { RADII } from '../../theme';
 import { getMessageForCode } from '../../utils/errorMessages';
 import { formatSchedule } from '../../utils/schedule';
 import { canShareSpace } from '../../utils/shareOptions';
-import { describeSpaceState } from '../../utils/spaceState';
+import { describeSpaceState, hasOccurrenceWindow } from '../../utils/spaceState';
 import ChangeTimeSheet from './ChangeTimeSheet';
 import EndSharingDialog from './EndSharingDialog';
 import ShareSheet from './ShareSheet';
@@ -27,14 +27,14 @@ function SpaceCard({ space, isLinked = false }) {
   const navigation = useNavigation();
   const { title, detail, color } = describeSpaceState(space, useBuildingClock());
   const { window, recurrenceRule } = space;
-  const isNextDayScheduled = space.state === 'scheduled' && window.occurrenceDate !== null;
+  const isNextDayScheduled = hasOccurrenceWindow(space, 'scheduled');
 
   function shareSpace() {
     if (canShareSpace(space)) {
       openSheet(<ShareSheet spaces={[space]} />);
     } else {
       const message = getMessageForCode('occurrence_reserved');
-      openDialog(<Dialog title="Already reserved" message={message} dismissLabel="OK" />);
+      openDialog(<Dialog title="Already reserved" message={message} />);
     }
   }
 

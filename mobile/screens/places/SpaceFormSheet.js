@@ -1,10 +1,11 @@
+import { isRetryableError } from '../../api/errors';
 import BottomSheet from '../../components/BottomSheet';
 import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import { useCreateSpaceMutation, useUpdateSpaceMutation } from '../../hooks/spaces';
 import { useClientId } from '../../hooks/useClientId';
 import { useForm } from '../../hooks/useForm';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { fields } from '../../utils/validation';
 
 /** Edits `space`, or adds a space if there is none. */
@@ -12,12 +13,20 @@ export default function SpaceFormSheet({ space }) {
   const newId = useClientId();
   const createSpace = useCreateSpaceMutation();
   const updateSpace = useUpdateSpaceMutation();
+
+  async function saveSpace(body) {
+    if (space) return updateSpace.mutateAsync(body);
+    const isRetry = isRetryableError(createSpace.error);
+    const createdSpace = await createSpace.mutateAsync(body);
+    // A retry can return the row of the first attempt, without the edits made since.
+    return isRetry ? updateSpace.mutateAsync(body) : createdSpace;
+  }
+
   const form = useForm({
     fields: { label: fields.spaceLabel, note: fields.spaceNote },
     initialValues: space,
     async onSubmit(values) {
-      const mutation = space ? updateSpace : createSpace;
-      const { label } = await mutation.mutateAsync({ id: space?.id ?? newId, ...values });
+      const { label } = await saveSpace({ id: space?.id ?? newId, ...values });
       completeSheet(`${label} ${space ? 'saved' : 'added'}`);
     },
   });

@@ -10,15 +10,14 @@ import SpaceFormSheet from './SpaceFormSheet';
 export default function SpaceSettingsSection({ space, onDelete }) {
   const isOffline = useIsOffline();
 
-  function explainBlockedDeletion() {
-    const remedy = space.recurrenceRule
+  function openDeletionBlockedDialog() {
+    const requiredAction = space.recurrenceRule
       ? 'Remove its weekly schedule and end sharing'
       : 'End sharing';
     openDialog(
       <Dialog
         title={`${space.label} is still shared`}
-        message={`${remedy} before you delete it.`}
-        dismissLabel="OK"
+        message={`${requiredAction} before you delete it.`}
       />,
     );
   }
@@ -50,7 +49,7 @@ export default function SpaceSettingsSection({ space, onDelete }) {
           icon="trash-outline"
           title="Delete space"
           isDisabled={isOffline}
-          onPress={space.window ? explainBlockedDeletion : confirmDeletion}
+          onPress={space.window ? openDeletionBlockedDialog : confirmDeletion}
         />
       </RowGroup>
     </Section>

@@ -5,8 +5,8 @@ import SwitchRow from '../../components/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
 import { useUpdateUserMutation } from '../../hooks/account';
 import { useNotificationPermissionQuery } from '../../hooks/notifications';
+import { reportFailure } from '../../services/feedback';
 import { useIsOffline } from '../../stores/connectionStore';
-import { reportFailure } from '../../utils/feedback';
 
 const TOGGLES = [
   { name: 'notifyNewFree', title: 'New free space' },

@@ -3,7 +3,7 @@ import ProfileFields from '../../components/ProfileFields';
 import SubmitButton from '../../components/SubmitButton';
 import { useUpdateUserMutation } from '../../hooks/account';
 import { useForm } from '../../hooks/useForm';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { fields } from '../../utils/validation';
 
 export default function ProfileFormSheet({ user }) {

@@ -8,7 +8,7 @@ import SpaceBadge from '../../components/SpaceBadge';
 import SubmitButton from '../../components/SubmitButton';
 import { useReservationsQuery, useUpdateReservationMutation } from '../../hooks/reservations';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
-import { completeSheet } from '../../utils/feedback';
+import { completeSheet } from '../../services/feedback';
 import { selectExtension } from '../../utils/reservationOptions';
 import { formatTime } from '../../utils/timeFormat';
 import { serializeTime } from '../../utils/timeSteps';

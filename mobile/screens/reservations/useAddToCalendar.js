@@ -1,7 +1,7 @@
 import { useServices } from '../../context/ServicesContext';
+import { reportSuccess } from '../../services/feedback';
 import { useBuilding } from '../../stores/buildingStore';
 import { showSnackbar } from '../../stores/overlayStore';
-import { reportSuccess } from '../../utils/feedback';
 import { formatNeighbourLine } from '../../utils/text';
 import { parsePeriod } from '../../utils/timeSteps';
 

@@ -6,8 +6,8 @@ import Avatar from '../../components/Avatar';
 import WriteButton from '../../components/WriteButton';
 import { useDismissNotificationMutation } from '../../hooks/notifications';
 import { useBuildingClock } from '../../hooks/useBuildingClock';
+import { reportFailure } from '../../services/feedback';
 import { RADII } from '../../theme';
-import { reportFailure } from '../../utils/feedback';
 import { describeNotification } from '../../utils/notificationText';
 
 /** The banner for a voided or shortened reservation. It stays until the holder dismisses it. */

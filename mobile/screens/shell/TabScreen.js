@@ -14,6 +14,14 @@ import ReservationAlert from './ReservationAlert';
 
 const MAX_INLINE_ACTION_FONT_SCALE = 1.2;
 
+/** Returns each reservation's newest undismissed notification, which supersedes the others. */
+function selectAlerts(notifications) {
+  const alerts = notifications.filter((notification) => notification.needsDismissal);
+  return alerts.filter(
+    (alert) => alert === alerts.find(({ subjectId }) => subjectId === alert.subjectId),
+  );
+}
+
 /**
  * The frame of the four tabs: header, banners and title above a ListScreen.
  * `query` is the tab's main query, whose loading, failed and stale states it shows.
@@ -32,7 +40,7 @@ export default function TabScreen({
   const queryClient = useQueryClient();
   const notifications = useNotificationsQuery(useFocusPolling()).data ?? [];
   const unreadCount = notifications.filter((notification) => !notification.isRead).length;
-  const alerts = notifications.filter((notification) => notification.needsDismissal);
+  const alerts = selectAlerts(notifications);
   const { fontScale } = useWindowDimensions();
   const isActionBelow = fontScale > MAX_INLINE_ACTION_FONT_SCALE || isLongTitle(title);
   const hasData = query.data !== undefined;

@@ -6,8 +6,8 @@ import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import { useJoinBuildingMutation } from '../../hooks/buildings';
 import { useForm } from '../../hooks/useForm';
+import { reportSuccess } from '../../services/feedback';
 import { FONTS } from '../../theme';
-import { reportSuccess } from '../../utils/feedback';
 import { fields } from '../../utils/validation';
 
 export default function JoinBuildingScreen() {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { registerTask } from '../../services/backgroundFetch';
 import {
   advanceTime,
   launchApp,
@@ -9,8 +10,15 @@ import {
   setNetworkConnected,
   terminateApp,
 } from '../support/app';
-import { createReservation, createWindow, parseTime } from '../support/factories';
+import {
+  createNotification,
+  createReservation,
+  createWindow,
+  parseTime,
+} from '../support/factories';
 import { createFakeServer } from '../support/fakeServer';
+import { runBackgroundTasks } from '../support/nativeModules';
+import { createTestServices } from '../support/services';
 
 test('a cold start in airplane mode with an expired access token shows the stale reservation', async () => {
   const server = createFakeServer({ 'GET /reservations': [createReservation()] });
@@ -26,6 +34,23 @@ test('a cold start in airplane mode with an expired access token shows the stale
   expect(screen.getByText('P-3')).toBeOnTheScreen();
   expect(screen.getByText('Next to the lift')).toBeOnTheScreen();
   expect(screen.getByText(/Last updated 10:08/)).toBeOnTheScreen();
+});
+
+test('a cold start offline shows the alert that the background task fetched', async () => {
+  const server = createFakeServer({ 'GET /reservations': [createReservation()] });
+  await launchMemberApp(server);
+  await terminateApp();
+  server.routes['GET /notifications'] = [
+    createNotification({ kind: 'reservation_voided', needsDismissal: true }),
+  ];
+  createTestServices(server);
+  await registerTask();
+  await runBackgroundTasks();
+  server.isReachable = false;
+
+  await launchApp(server);
+
+  expect(await screen.findByText('Move your car')).toBeOnTheScreen();
 });
 
 test('Reserve is disabled while the phone has no network', async () => {

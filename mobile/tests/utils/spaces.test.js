@@ -30,6 +30,24 @@ describe('selectSharePeriod', () => {
     expect(selection).toMatchObject(createPeriod('10:00', '12:00'));
   });
 
+  test.each([
+    ['00:10', 'Until 08:00'],
+    ['07:00', 'Until tomorrow 08:00'],
+    ['22:00', 'Until tomorrow 08:00'],
+  ])('at %s the overnight chip is "%s"', (time, expectedLabel) => {
+    const { options } = selectSharePeriod(createOwnedSpace(), {}, createClock(time));
+
+    expect(options[1].label).toBe(expectedLabel);
+  });
+
+  test('"Same as last time" brings its own start', () => {
+    const space = createOwnedSpace({ repeatedInterval: createInterval('12:00', '18:00') });
+
+    const selection = selectSharePeriod(space, { label: 'Same as last time' }, createClock());
+
+    expect(selection).toMatchObject(createPeriod('12:00', '18:00'));
+  });
+
   test('keeps an end 15 days ahead, for the server to refuse', () => {
     const endAt = parseTime('2027-01-28T10:00');
 

@@ -45,6 +45,8 @@ describe('form fields', () => {
     ['displayName', '40 decomposed accents', 'e\u0301'.repeat(40)],
     ['newPassword', '8 characters with outer spaces', ' 234567 '],
     ['inviteCode', 'spaces and hyphens', 'k7m4 - xq2p'],
+    ['inviteCode', 'a pasted direction mark', '\u200eK7M4XQ2P'],
+    ['apartment', '10 characters between direction marks', '\u202a1234567890\u202c'],
     ['spaceNote', 'no text', ''],
   ])('%s accepts %s', (fieldName, _name, value) => {
     expect(fields[fieldName].isValidSync(value)).toBe(true);

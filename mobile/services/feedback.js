@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
 import { closeSheet, showSnackbar } from '../stores/overlayStore';
-import { getErrorMessage } from './errorMessages';
+import { getErrorMessage } from '../utils/errorMessages';
 
 export function reportSuccess(message) {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
+import { reportFailure, reportSuccess } from '../../services/feedback';
 import { useOverlayStore } from '../../stores/overlayStore';
-import { reportFailure, reportSuccess } from '../../utils/feedback';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
