@@ -47,6 +47,8 @@ async function emulateDisplay({ page, anchor }, { viewport, insets, colorScheme,
     page.emulateMedia({ colorScheme }),
     emulateInsets(page, insets),
   ]);
+  // Media queries report a change in the next frame, and the app renders after that.
+  await waitUntilRendered(page);
   await page.evaluate((scale) => window.nextbayDevice.setFontScale(scale), fontScale);
   await waitUntilRendered(page);
   // A snackbar can have expired, and `evaluateAll` does not wait for its element.

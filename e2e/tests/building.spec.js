@@ -1,6 +1,6 @@
 const { expect, test } = require('../support/fixtures');
 
-test("a member sees neighbours in natural apartment order and none of the admin's controls", async ({
+test('members are listed in natural apartment order', async ({
   server,
   building,
   neighbour,
@@ -16,6 +16,14 @@ test("a member sees neighbours in natural apartment order and none of the admin'
     'Apartment 9',
     'Apartment 12',
   ]);
+});
+
+test("a member sees none of the admin's controls", async ({ owner, neighbour, openPhone }) => {
+  const phone = await openPhone(neighbour);
+
+  await phone.openTab('Building');
+
+  await expect(phone.getText(owner.displayName)).toBeVisible();
   await expect(phone.getButton(/Ana Novak|Edit name|Time zone/)).toHaveCount(0);
 });
 
@@ -89,7 +97,22 @@ test('the admin can remove a member and keep the code', async ({
   expect((await admin.getBuilding(building)).inviteCode).toBe(building.inviteCode);
 });
 
-test('the admin can leave only after handing over the role', async ({
+test('the admin is told to hand over the role before leaving', async ({
+  server,
+  admin,
+  building,
+  openPhone,
+}) => {
+  await server.createMember(building, 'Ben', '4');
+  const phone = await openPhone(admin);
+  await phone.openTab('Building');
+
+  await phone.tapButton('Leave building');
+
+  await expect(phone.getDialog('Hand over the admin role first')).toBeVisible();
+});
+
+test('the admin can leave after handing over the role', async ({
   admin,
   building,
   neighbour,
@@ -97,10 +120,6 @@ test('the admin can leave only after handing over the role', async ({
 }) => {
   const phone = await openPhone(admin);
   await phone.openTab('Building');
-  await phone.tapButton('Leave building');
-  await expect(phone.getDialog('Hand over the admin role first')).toBeVisible();
-  await phone.tapButton('OK');
-
   await phone.tapButton('Ben');
   await phone.tapButton('Make admin');
   await expect(phone.getDialog('Make Ben admin?')).toBeVisible();

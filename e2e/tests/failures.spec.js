@@ -65,6 +65,70 @@ test('a retry after a timeout adds the space once', async ({ owner, openPhone })
   await expect(phone.getButton('P-3, Idle')).toHaveCount(1);
 });
 
+test('a retry saves what was edited after the timeout', async ({ owner, openPhone }) => {
+  const phone = await openPhone(owner);
+  await phone.openTab('My places');
+  await phone.tapButton('Add space');
+  await phone.fillField('Label', 'P-3');
+  await submitAndLoseResponse(phone, 'Save', 'POST /spaces');
+
+  await phone.fillField('Label', 'P-4');
+  await phone.tapButton('Retry');
+
+  await expect(phone.getButton('P-4, Idle')).toBeVisible();
+  expect(await owner.sendRequest('GET', '/spaces')).toHaveLength(1);
+});
+
+test('the period cannot be changed between a timeout and its retry', async ({
+  owner,
+  space,
+  openPhone,
+}) => {
+  const phone = await openPhone(owner);
+  await phone.openTab('My places');
+  await phone.tapButton(`Share now, ${space.label}`);
+
+  await submitAndLoseResponse(phone, 'Share until 17:00', 'POST /windows');
+
+  await expect(phone.page.getByRole('radio', { name: '2 h' })).toBeDisabled();
+  await expect(phone.getButton(/^Until,/)).toBeDisabled();
+});
+
+test('a retry of a removal that had succeeded reports success', async ({
+  admin,
+  neighbour,
+  openPhone,
+}) => {
+  const phone = await openPhone(admin);
+  const { buildingId } = await admin.sendRequest('GET', '/me');
+  const waitForRoute = await phone.network.holdNextRequest(
+    `DELETE /buildings/${buildingId}/members/${neighbour.id}`,
+  );
+  await phone.openTab('Building');
+  await phone.tapButton('Ben');
+  await phone.tapButton('Remove from building');
+  await phone.tapButton('Remove member');
+  await (await waitForRoute()).fetch();
+  await phone.network.failRoute(await waitForRoute());
+
+  await phone.tapButton('Retry');
+
+  await expect(phone.getText('Ben was removed')).toBeVisible();
+});
+
+test('a deletion whose response is lost is still confirmed', async ({ neighbour, openPhone }) => {
+  const phone = await openPhone(neighbour);
+  const waitForRoute = await phone.network.holdNextRequest('DELETE /me');
+  await phone.tapButton('Profile');
+  await phone.tapButton('Delete account');
+  await phone.fillField('Type DELETE', 'DELETE');
+
+  await phone.tapButton('Delete account');
+  await (await waitForRoute()).fetch();
+
+  await expect(phone.getText('have been deleted')).toBeVisible();
+});
+
 test('a list that fails to load offers a retry', async ({ owner, space, openPhone }) => {
   const phone = await openPhone(owner);
   await phone.restartWithoutPolling();

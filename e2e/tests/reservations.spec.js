@@ -119,26 +119,82 @@ test('leaving early completes the reservation and frees the rest', async ({
   await expect(phone.getButton('P-3, Free until 17:00')).toBeVisible();
 });
 
-test('the reminder is set 15 minutes before the end and follows every change', async ({
+test.describe('the reminder', () => {
+  async function openPhoneWithReminder(openPhone, holder) {
+    const phone = await openPhone(holder);
+    await expect.poll(() => readReminderTimes(phone)).toEqual(['11:45']);
+    return phone;
+  }
+
+  test('follows an extension', async ({ neighbour, openWindow, openPhone }) => {
+    await neighbour.reserveWindow(openWindow);
+    const phone = await openPhoneWithReminder(openPhone, neighbour);
+    await phone.openTab('My reservations');
+
+    await phone.tapButton('Extend');
+    await phone.tapButton('Keep until 13:00');
+
+    await expect.poll(() => readReminderTimes(phone)).toEqual(['12:45']);
+  });
+
+  test("follows the owner's earlier return", async ({
+    owner,
+    neighbour,
+    openWindow,
+    reservation,
+    openPhone,
+  }) => {
+    const phone = await openPhoneWithReminder(openPhone, neighbour);
+
+    await owner.changeWindowEnd(openWindow, '11:00', [reservation]);
+
+    await expect.poll(() => readReminderTimes(phone)).toEqual(['10:45']);
+  });
+
+  test('is removed when the reservation is voided', async ({
+    owner,
+    neighbour,
+    openWindow,
+    reservation,
+    openPhone,
+  }) => {
+    const phone = await openPhoneWithReminder(openPhone, neighbour);
+
+    await owner.endWindow(openWindow, [reservation]);
+
+    await expect.poll(() => readReminderTimes(phone)).toEqual([]);
+  });
+});
+
+test('a later alert about a reservation replaces the earlier one', async ({
   owner,
   neighbour,
   openWindow,
   reservation,
   openPhone,
 }) => {
-  const phone = await openPhone(neighbour);
-  await expect.poll(() => readReminderTimes(phone)).toEqual(['11:45']);
-
-  await phone.openTab('My reservations');
-  await phone.tapButton('Extend');
-  await phone.tapButton('Keep until 13:00');
-  await expect.poll(() => readReminderTimes(phone)).toEqual(['12:45']);
-
   await owner.changeWindowEnd(openWindow, '11:00', [reservation]);
-  await expect.poll(() => readReminderTimes(phone)).toEqual(['10:45']);
-
   await owner.endWindow(openWindow, [reservation]);
-  await expect.poll(() => readReminderTimes(phone)).toEqual([]);
+
+  const phone = await openPhone(neighbour);
+
+  await expect(phone.getText(/^Move your car/)).toHaveText(['Move your car']);
+});
+
+test('the end of an upcoming reservation can be moved', async ({
+  neighbour,
+  openWindow,
+  openPhone,
+}) => {
+  await neighbour.reserveWindow(openWindow, AFTERNOON);
+  const phone = await openPhone(neighbour);
+  await phone.openTab('My reservations');
+  await phone.tapButton('P-3, Today 14:00 – 16:00');
+
+  await phone.tapButton('Change end time');
+  await phone.tapButton('Keep until 17:00');
+
+  await expect(phone.getButton('P-3, Today 14:00 – 17:00')).toBeVisible();
 });
 
 test("a reservation is handed to the phone's calendar", async ({

@@ -91,3 +91,39 @@ test('a request closes when its period is past', async ({ neighbour, openPhone, 
 
   await expect(phone.getHeading('Your requests')).toBeHidden();
 });
+
+test("a request that the owner's share covers asks for no offer", async ({
+  admin,
+  owner,
+  neighbour,
+  space,
+  openPhone,
+}) => {
+  await neighbour.requestSpace({ start: '14:00', end: '16:00' });
+  await admin.requestSpace({ start: '18:00', end: '20:00' });
+  await owner.shareSpace(space, { end: '17:00' });
+  const phone = await openPhone(owner);
+
+  await phone.openTab('My places');
+
+  await expect(phone.getButton('Offer to Maja')).toBeVisible();
+  await expect(phone.getButton('Offer to Ben')).toHaveCount(0);
+});
+
+test('an owner with two spaces chooses which one to offer', async ({
+  owner,
+  neighbour,
+  space,
+  openPhone,
+}) => {
+  await owner.addSpace('G-1');
+  await neighbour.requestSpace({ start: '14:00', end: '16:00' });
+  const phone = await openPhone(owner);
+  await phone.openTab('My places');
+  await phone.tapButton('Offer to Ben');
+
+  await phone.page.getByRole('radio', { name: space.label }).click();
+  await phone.tapButton('Share today');
+
+  await expect(phone.getButton('P-3, Shared from 14:00')).toBeVisible();
+});

@@ -166,3 +166,15 @@ test('the owner is told why a reserved day cannot be replaced by a manual share'
     "A neighbour has reserved your weekly schedule's next day",
   );
 });
+
+test('pausing says that the day in progress stays shared', async ({ owner, space, openPhone }) => {
+  const schedule = { weekdays: [3], startTime: '08:00', endTime: '17:30' };
+  await owner.sendRequest('PUT', `/spaces/${space.id}/recurrence-rule`, schedule);
+  const phone = await openPhone(owner);
+  await phone.openTab('My places');
+  await phone.tapButton(/^P-3,/);
+
+  await phone.tapButton('Pause schedule');
+
+  await expect(phone.getText('P-3 stays shared until 17:30')).toBeVisible();
+});
