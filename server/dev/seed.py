@@ -62,7 +62,7 @@ async def add_residents(demo: DemoBuilding, client: AsyncClient) -> None:
             apartment=resident.apartment,
         )
     admin, *neighbours = demo.users.values()
-    time_zone = get_localzone_name() or "UTC"
+    time_zone = (get_localzone_name() or "UTC").replace("Etc/UTC", "UTC")
     body = {"name": BUILDING_NAME, "streetLabel": STREET_LABEL, "timeZone": time_zone}
     building = await admin.fetch_json("POST", "/buildings", body)
     for user in neighbours:

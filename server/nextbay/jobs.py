@@ -31,7 +31,7 @@ async def purge_old_rows(database: Database, clock: Clock) -> None:
         await retention.purge_expired_account_rows(session, clock())
     await update_buildings(database, clock, building_ids, retention.purge_building_history)
     for building_id, notification_ids in batches:
-        with log_failure("purge_notifications", building_id):
+        with log_and_suppress_exception("purge_notifications", building_id):
             async with database.begin_privileged_session() as session:
                 await lock_building(session, building_id)
                 await retention.purge_notifications(session, notification_ids, clock())
@@ -45,7 +45,7 @@ async def update_buildings(
 ) -> None:
     """Update each building in its own transaction, so that one failure stops no other."""
     for building_id in building_ids:
-        with log_failure(update_building.__name__, building_id):
+        with log_and_suppress_exception(update_building.__name__, building_id):
             async with database.begin_privileged_session() as session:
                 await lock_building(session, building_id)
                 if building := await session.get(Building, building_id):
@@ -55,7 +55,7 @@ async def update_buildings(
 
 
 @contextmanager
-def log_failure(step_name: str, building_id: UUID) -> Iterator[None]:
+def log_and_suppress_exception(step_name: str, building_id: UUID) -> Iterator[None]:
     """Log and suppress an exception, so that the job goes on with the other buildings."""
     try:
         yield

@@ -57,7 +57,8 @@ class WeeklyPattern:
             return None
         start = datetime.combine(occurrence_date, self.start_time)
         interval = convert_to_utc(start, start + self.wall_clock_duration, self.time_zone)
-        if changed_end_at := self.changed_ends.get(occurrence_date):
+        changed_end_at = self.changed_ends.get(occurrence_date)
+        if changed_end_at and changed_end_at > interval.start_at:
             interval = Interval(interval.start_at, changed_end_at)
         is_valid = is_valid_window_duration(compute_remaining_duration(interval, now))
         return interval if is_valid else None

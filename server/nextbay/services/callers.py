@@ -41,7 +41,7 @@ async def identify_caller(session: AsyncSession, claims: TokenClaims, now: datet
     result = await session.execute(IDENTIFY_CALLER, {"auth_session_id": claims.auth_session_id})
     row = result.one_or_none()
     if row is None:
-        raise create_revoked_error()
+        raise create_revoked_session_error()
     member = None
     if row.building_id:
         member = MemberContext(
@@ -55,7 +55,7 @@ async def identify_caller(session: AsyncSession, claims: TokenClaims, now: datet
     return Caller(session, claims.user_id, now, member)
 
 
-def create_revoked_error() -> ApiError:
+def create_revoked_session_error() -> ApiError:
     return ApiError(ErrorCode.INVALID_TOKEN, "the token's auth session is revoked")
 
 

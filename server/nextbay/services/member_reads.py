@@ -10,7 +10,11 @@ from typing import Any
 from sqlalchemy import RowMapping, Select, literal_column, select, true
 
 from nextbay.database import Database
-from nextbay.services.callers import IDENTIFY_CALLER, create_membership_error, create_revoked_error
+from nextbay.services.callers import (
+    IDENTIFY_CALLER,
+    create_membership_error,
+    create_revoked_session_error,
+)
 from nextbay.tokens import TokenClaims
 
 CALLER = IDENTIFY_CALLER.cte("caller")
@@ -37,7 +41,7 @@ async def execute_member_read(
         )
     rows = result.mappings().all()
     if not rows:
-        raise create_revoked_error()
+        raise create_revoked_session_error()
     if rows[0]["role"] is None:
         raise create_membership_error(claims.user_id)
     # If the query matches nothing, the outer join leaves one row that holds only the caller.

@@ -43,3 +43,10 @@ async def test_changed_end_does_not_apply_to_the_following_day(owner, space, run
 
     window = await fetch_live_window(owner, space)
     assert format_period(window) == ("2027-01-15 08:00", "2027-01-15 17:30")
+
+
+async def test_changed_end_before_the_new_start_does_not_apply(owner, space, rule):
+    await update_recurrence_rule(owner, rule, startTime="19:00", endTime="23:00")
+
+    window = await fetch_live_window(owner, space)
+    assert format_period(window) == ("2027-01-14 19:00", "2027-01-14 23:00")
