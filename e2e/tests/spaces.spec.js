@@ -126,3 +126,18 @@ test("a space's detail names its current, upcoming and recent holders", async ({
     'Today 10:00 – 11:00 · Completed',
   ]);
 });
+
+test('a note pasted with a line break is saved as one line', async ({ owner, openPhone }) => {
+  const phone = await openPhone(owner);
+  await phone.openTab('My places');
+  await phone.tapButton('Add space');
+  await phone.fillField('Label', 'P-3');
+
+  await phone.fillField('Note', 'Level 2\nby the lift');
+  await phone.tapButton('Save');
+
+  await expect(phone.getButton('P-3, Idle')).toBeVisible();
+  expect(await owner.sendRequest('GET', '/spaces')).toMatchObject([
+    { note: 'Level 2 by the lift' },
+  ]);
+});

@@ -22,7 +22,7 @@ import IconButton from './IconButton';
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
-/** In a narrower window the title needs the room of `leading`. */
+/** Below this window width, `leading` is omitted so that the title fits. */
 const MIN_WIDTH_FOR_LEADING = 340;
 
 /**

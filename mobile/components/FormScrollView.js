@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-/** Room for the hint or error below a field. */
+/** Height reserved below a field for its hint or error. */
 const FIELD_MARGIN = 32;
 
 /**

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const MAX_SINGLE_LINE_LENGTH = 28;
+const MAX_SINGLE_LINE_LENGTH = 25;
 
 /** Breaks a time range that needs two lines at its dash, instead of inside a date. */
 function breakLongRange(title) {

@@ -64,7 +64,8 @@ export function useForm({ fields, initialValues = {}, onSubmit }) {
       },
       value: formik.values[name],
       error: getFieldError(name),
-      onChangeText: formik.handleChange(name),
+      // Every field is one line of text, but a pasted value can contain line breaks.
+      onChangeText: (text) => formik.setFieldValue(name, text.replace(/[\r\n]+/g, ' ')),
       returnKeyType: nextName ? 'next' : 'done',
       submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: nextName ? () => inputs.get(nextName).focus() : submitForm,

@@ -76,7 +76,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer key={accountState} theme={createNavigationTheme(theme)}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Navigator screenOptions={{ title: 'Nextbay', headerShown: false, animation }}>
           {Object.entries(SCREENS[accountState]).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

@@ -4,7 +4,7 @@ import { floorToStep, HOUR_MS, MIN_DURATION_MS, parsePeriod, STEP_MS } from './t
 
 const DEFAULT_END_HOUR = 17;
 const MORNING_END_HOUR = 8;
-/** Someone who leaves at 00:10 means this morning's 08:00, and at 07:00 tomorrow's. */
+/** Offsets the search for MORNING_END_HOUR: 00:10 selects the same day, and 07:00 the next. */
 const OVERNIGHT_LEAD_TIME_MS = 3 * HOUR_MS;
 const END_SHIFTS = {
   '1 h earlier': -HOUR_MS,

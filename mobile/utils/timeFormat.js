@@ -21,9 +21,9 @@ export function convertToZonedTime(time, timeZone) {
 
 /** Returns the number of calendar days from today to `time`, in the building's time zone. */
 function getDayOffset(time, { now, timeZone }) {
-  const toDate = ({ year, month, day }) => DateTime.utc(year, month, day);
-  return toDate(convertToZonedTime(time, timeZone)).diff(
-    toDate(convertToZonedTime(now, timeZone)),
+  const convertToUtcDate = ({ year, month, day }) => DateTime.utc(year, month, day);
+  return convertToUtcDate(convertToZonedTime(time, timeZone)).diff(
+    convertToUtcDate(convertToZonedTime(now, timeZone)),
     'days',
   ).days;
 }
