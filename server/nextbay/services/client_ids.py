@@ -13,9 +13,6 @@ async def insert_with_client_id(
 ) -> None:
     """Insert `row`, or refuse it if its id belongs to another caller's row."""
     row_id = row.id
-    # The retry check loads a neighbour's row. Another building's shows only on the insert.
-    if session.identity_key(type(row), row_id) in session.identity_map:
-        raise create_forbidden_error("id", row_id)
     session.add(row)
     try:
         await session.flush()
