@@ -64,8 +64,7 @@ export function useForm({ fields, initialValues = {}, onSubmit }) {
       },
       value: formik.values[name],
       error: getFieldError(name),
-      // Every field is one line of text, but a pasted value can contain line breaks.
-      onChangeText: (text) => formik.setFieldValue(name, text.replace(/[\r\n]+/g, ' ')),
+      onChangeText: formik.handleChange(name),
       returnKeyType: nextName ? 'next' : 'done',
       submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: nextName ? () => inputs.get(nextName).focus() : submitForm,

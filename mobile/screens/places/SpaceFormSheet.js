@@ -30,6 +30,7 @@ export default function SpaceFormSheet({ space }) {
       completeSheet(`${label} ${space ? 'saved' : 'added'}`);
     },
   });
+  const noteProps = form.getFieldProps('note');
   return (
     <BottomSheet
       title={space ? 'Edit space' : 'Add space'}
@@ -48,7 +49,9 @@ export default function SpaceFormSheet({ space }) {
         multiline
         label="Note (optional)"
         hint="Helps a driver find the space."
-        {...form.getFieldProps('note')}
+        {...noteProps}
+        // The field wraps, but the server stores a note without line breaks.
+        onChangeText={(text) => noteProps.onChangeText(text.replace(/[\r\n]+/g, ' '))}
       />
     </BottomSheet>
   );
